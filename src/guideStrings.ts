@@ -1,0 +1,1 @@
+export const guideStrings = {} as const;

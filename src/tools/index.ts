@@ -1,0 +1,2 @@
+export {clamp} from './math';
+export {splitCharacters, truncateText} from './text';
