@@ -1,0 +1,30 @@
+export {AppButton, IconButton} from './buttons';
+export {Banner} from './banner';
+export {AccentBar, Card, CardHeading} from './card';
+export {ChoiceChips, type Choice} from './choiceChips';
+export {ConfirmDialog} from './confirmDialog';
+export {EmptyState, LoadingState} from './emptyState';
+export {Icon} from './icon';
+export {LabeledSlider} from './labeledSlider';
+export {ListGroup, ListRow, RadioRow} from './listRow';
+export {BuzzerInput} from './outputs/buzzerInput';
+export {LcdInput} from './outputs/lcdInput';
+export {LcdPreview} from './outputs/lcdPreview';
+export {RgbInput} from './outputs/rgbInput';
+export {ServoInput} from './outputs/servoInput';
+export {ScreenFrame, ScrollColumn, useColumnStyle} from './screenFrame';
+export {BackButton, ScreenHeader} from './screenHeader';
+export {Sheet} from './sheet';
+export {SparklineCanvas, SparklineTrace} from './sparkline';
+export {StatusLabel} from './statusLabel';
+export {TextField} from './textField';
+export {Toggle} from './toggle';
+export {
+  BodyText,
+  CaptionText,
+  CardTitle,
+  FigureText,
+  SectionLabel,
+  TitleText,
+  type TextTone,
+} from './typography';

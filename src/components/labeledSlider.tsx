@@ -1,0 +1,104 @@
+import Slider from '@react-native-community/slider';
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useAppTheme} from 'contexts';
+import {layout} from 'theme';
+import {CaptionText, CardTitle} from './typography';
+
+type Props = {
+  /** The name for screen readers. */
+  label: string;
+  /** A short name shown before the track. */
+  caption?: string;
+  value: number;
+  /** The text after the track. */
+  valueText: string;
+  /** The width of the longest `valueText`, so that the track does not resize during a drag. */
+  valueWidth?: number;
+  min: number;
+  max: number;
+  step?: number;
+  color: string;
+  disabled?: boolean;
+  onChange(value: number): void;
+  onRelease?(): void;
+  testID?: string;
+};
+
+export function LabeledSlider({
+  label,
+  caption,
+  value,
+  valueText,
+  valueWidth = 34,
+  min,
+  max,
+  step = 1,
+  color,
+  disabled = false,
+  onChange,
+  onRelease,
+  testID,
+}: Props) {
+  const {colors} = useAppTheme();
+  const {fontScale} = useWindowDimensions();
+  // The native slider ignores `value` during a drag and moves only when `value` changes.
+  // Following the thumb until release lets a value that reverted mid-drag move it back.
+  const [dragValue, setDragValue] = useState<number | null>(null);
+  const activeColor = disabled ? colors.outline : color;
+
+  function handleValueChange(newValue: number) {
+    setDragValue(previous => (previous === null ? null : newValue));
+    onChange(Math.round(newValue));
+  }
+
+  function handleRelease() {
+    setDragValue(null);
+    onRelease?.();
+  }
+
+  return (
+    <View style={styles.row}>
+      {caption && (
+        <CaptionText aria-hidden style={{minWidth: 38 * fontScale}}>
+          {caption}
+        </CaptionText>
+      )}
+      <Slider
+        testID={testID}
+        aria-label={label}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        aria-disabled={disabled}
+        style={styles.slider}
+        value={dragValue ?? value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        disabled={disabled}
+        thumbSize={24}
+        thumbTintColor={activeColor}
+        minimumTrackTintColor={activeColor}
+        maximumTrackTintColor={colors.border}
+        onSlidingStart={setDragValue}
+        onValueChange={handleValueChange}
+        onSlidingComplete={handleRelease}
+      />
+      <CardTitle
+        aria-hidden
+        tone={disabled ? 'mutedText' : 'text'}
+        style={[styles.value, {minWidth: valueWidth * fontScale}]}>
+        {valueText}
+      </CardTitle>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  slider: {flex: 1, height: layout.minTouchSize},
+  value: {textAlign: 'right', fontVariant: ['tabular-nums']},
+});

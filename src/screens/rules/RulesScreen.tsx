@@ -1,0 +1,9 @@
+import {ScreenFrame, ScreenHeader} from 'components';
+
+export function RulesScreen() {
+  return (
+    <ScreenFrame>
+      <ScreenHeader title="Rules" />
+    </ScreenFrame>
+  );
+}

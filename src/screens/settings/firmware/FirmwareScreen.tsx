@@ -1,0 +1,9 @@
+import {ScreenFrame, ScreenHeader} from 'components';
+
+export function FirmwareScreen() {
+  return (
+    <ScreenFrame>
+      <ScreenHeader title="Firmware" />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,9 @@
+import {ScreenFrame, ScreenHeader} from 'components';
+
+export function WebPageScreen() {
+  return (
+    <ScreenFrame>
+      <ScreenHeader title="WebPage" />
+    </ScreenFrame>
+  );
+}
