@@ -1,0 +1,64 @@
+// Usage: npm run screenshots -- [scene name pattern]
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+import {startPreviewServer} from '../../dev/preview/previewServer';
+import {launchBrowser, openSession, PHONE_VIEWPORT} from '../e2e/browser';
+import {SCENES} from './sceneList';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const SETTLE_DURATION_MS = 400;
+
+const EXTRA_VIEWPORTS = {
+  small: {width: 320, height: 568},
+  landscape: {width: 844, height: 390},
+  tablet: {width: 820, height: 1180},
+};
+
+const {positionals} = parseArgs({allowPositionals: true});
+const namePattern = new RegExp(positionals[0] ?? '');
+
+async function captureScene(browser, previewUrl, scene) {
+  const phone = {
+    ...PHONE_VIEWPORT,
+    height: scene.height ?? PHONE_VIEWPORT.height,
+  };
+  const viewports = {phone, ...(scene.isMain && EXTRA_VIEWPORTS)};
+  const session = await openSession(browser, {
+    previewUrl,
+    query: scene.query,
+    viewport: phone,
+    deviceScaleFactor: 2,
+  });
+  const {page} = session;
+  try {
+    await scene.arrange(session);
+    for (const [viewportName, viewport] of Object.entries(viewports)) {
+      await page.setViewportSize(viewport);
+      for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({colorScheme});
+        await page.waitForTimeout(SETTLE_DURATION_MS);
+        const fileName = `${scene.name}.${viewportName}.${colorScheme}.png`;
+        await page.screenshot({path: path.join(OUTPUT_DIRECTORY, fileName)});
+      }
+    }
+  } catch (error) {
+    session.errors.push(error.message);
+  }
+  await session.close();
+  return session.errors;
+}
+
+async function captureScenes() {
+  const preview = await startPreviewServer(0);
+  const browser = await launchBrowser();
+  let failureCount = 0;
+  for (const scene of SCENES.filter(({name}) => namePattern.test(name))) {
+    const errors = await captureScene(browser, preview.url, scene);
+    console.log(scene.name, ...errors.map(error => `\n  ${error}`));
+    failureCount += errors.length;
+  }
+  await browser.close();
+  process.exit(failureCount > 0 ? 1 : 0);
+}
+
+captureScenes();
