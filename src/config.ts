@@ -1,3 +1,7 @@
+import {version} from '../package.json';
+
+export const APP_VERSION = version;
+
 /** The official firmware release feed. While it is null, the app makes no update check. */
 export const FIRMWARE_FEED_URL: `https://${string}` | null = null;
 
