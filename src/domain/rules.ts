@@ -1,3 +1,4 @@
+import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import {truncateText} from 'tools';
 import {actionSchema, createIntegerSchema} from './outputs';
@@ -89,6 +90,44 @@ export type Rule = v.InferOutput<typeof ruleSchema>;
 export type Condition = v.InferOutput<typeof conditionSchema>;
 export type Operator = Condition['op'];
 
+/** What a rule does, without its identity and state. */
+export type RuleLogic = Pick<
+  Rule,
+  'join' | 'conditions' | 'timer' | 'actions' | 'repeat'
+>;
+
+/** Returns an enabled, idle rule with a new id. */
+export function createNewRule(name: string, logic: RuleLogic): Rule {
+  const {join, conditions, timer, actions, repeat} = logic;
+  return {
+    id: uuid.v4(),
+    name,
+    enabled: true,
+    state: 'idle',
+    join,
+    conditions,
+    timer,
+    actions,
+    repeat,
+    lastFiredAt: null,
+  };
+}
+
+/** Compares two rules without the fields that the kit decides: `id`, `state` and `lastFiredAt`. */
+export function isSameRuleContent(first: Rule, second: Rule): boolean {
+  // Parsing puts the keys in the order of the schema.
+  const serializeContent = (rule: Rule) =>
+    JSON.stringify(
+      v.safeParse(ruleSchema, {
+        ...rule,
+        id: first.id,
+        state: 'idle',
+        lastFiredAt: null,
+      }).output,
+    );
+  return serializeContent(first) === serializeContent(second);
+}
+
 /** One element of the kit's rule list. `rule` is null when the app cannot parse it; `id` is null when it has none. */
 export type RuleEntry = {id: string | null; name: string; rule: Rule | null};
 
@@ -113,6 +152,13 @@ export function parseRuleEntry(input: unknown): RuleEntry {
     name: truncateText(name, 2 * MAX_RULE_NAME_LENGTH),
     rule: result.success ? result.output : null,
   };
+}
+
+export function findRule(
+  entries: readonly RuleEntry[],
+  id: string,
+): Rule | null {
+  return entries.find(entry => entry.id === id)?.rule ?? null;
 }
 
 /** Rule names are unique ignoring case and surrounding spaces. */

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {GuideId} from 'domain/cards';
+import type {RuleSource} from 'domain/ruleSource';
 import type {SensorKey} from 'domain/sensors';
 
 export type TabParamList = {
@@ -14,7 +15,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SensorDetail: {sensorKey: SensorKey};
   DashboardLayout: undefined;
-  RuleEditor: {sensorKey?: SensorKey; projectId?: string} | undefined;
+  RuleEditor: RuleSource | undefined;
   Guide: {guideId: GuideId};
   WiringDiagram: {guideId: GuideId; stepIndex: number | null};
   Device: undefined;
