@@ -1,5 +1,20 @@
-import type {PotTarget} from 'domain/potMapping';
+import type {SoilRawError} from 'domain/calibration';
+import type {PotMapping, PotTarget} from 'domain/potMapping';
 import type {ThemePreference} from 'domain/preferences';
+
+const potTargetNames: Record<PotTarget, string> = {
+  none: 'None',
+  led: 'LED brightness',
+  servo: 'Servo angle',
+  rgb_r: 'RGB red',
+  rgb_g: 'RGB green',
+  rgb_b: 'RGB blue',
+};
+
+const potTargetUnits: Partial<Record<PotTarget, string>> = {
+  led: ' %',
+  servo: '°',
+};
 
 export const setupStrings = {
   settings: {
@@ -28,21 +43,101 @@ export const setupStrings = {
 
   device: {
     title: 'Device',
+    noKit: 'Connect to see which kit it is and which sensors it has.',
+    identify: 'Identify',
+    identifyHint: 'Beeps, so that you can tell which kit this is.',
+    identified: (name: string) => `${name} is the kit that beeped.`,
+    model: 'Model',
+    address: 'Address',
+    responseTime: 'Response time',
+    notReported: 'Not reported',
+    sensors: (count: number, total: number) => `Sensors: ${count} of ${total}`,
   },
 
   calibration: {
     title: 'Calibration',
+    noKit: 'Connect to teach the soil sensor what dry and wet feel like.',
+    noSensorTitle: 'No soil sensor',
+    noSensor:
+      'This kit doesn’t list a soil sensor, so there is nothing to calibrate.',
+    rawValue: 'Raw value',
+    preview: 'Preview',
+    kitReading: 'The kit reads',
+    stale: 'Too old to capture. Last reading: ',
+    dry: 'Dry',
+    wet: 'Wet',
+    noRawValue:
+      'This kit doesn’t send its raw value. Read it in a serial monitor for each step, and type it in.',
+    steps: {
+      dryRaw: {
+        title: 'Sensor in dry air',
+        detail: 'Wipe it dry and let the number settle.',
+        capture: 'Capture dry',
+        recapture: 'Recapture dry',
+        fieldLabel: 'Dry raw value',
+      },
+      wetRaw: {
+        title: 'Sensor in water',
+        detail: 'Dip it up to the line. Keep the top dry.',
+        capture: 'Capture wet',
+        recapture: 'Recapture wet',
+        fieldLabel: 'Wet raw value',
+      },
+    },
+    recapture: 'Recapture',
+    notCaptured: 'Not captured',
+    captured: (raw: number) => `Captured ${raw}`,
+    rawPlaceholder: '0 to 4095',
+    rawErrors: {
+      empty: 'This value is missing.',
+      notWhole: 'Use digits only, like 2950.',
+      outOfRange: 'A raw value is from 0 to 4095.',
+    } satisfies Record<SoilRawError, string>,
+    tooClose: 'Readings too close; retry',
+    tooCloseDetail: (minSpan: number) =>
+      `Dry and wet must be at least ${minSpan} apart.`,
+    saveFailed: (reason: string) =>
+      `${reason} Your values are still here, so try Save again.`,
+    saved: 'The kit is using these values.',
+    otherKit: 'This is a different kit now, so take both readings again.',
+    present: 'On the kit now',
+    presentValues: (dryRaw: number, wetRaw: number) =>
+      `Dry ${dryRaw} · Wet ${wetRaw}`,
+    notCalibrated: 'Not calibrated yet',
+    leave: {
+      title: 'Leave without saving?',
+      message: 'Your dry and wet values aren’t on the kit yet.',
+      confirmTitle: 'Leave',
+      cancelTitle: 'Stay',
+    },
   },
 
   potMapping: {
     title: 'Potentiometer mapping',
-    targets: {
-      none: 'None',
-      led: 'LED brightness',
-      servo: 'Servo angle',
-      rgb_r: 'RGB red',
-      rgb_g: 'RGB green',
-      rgb_b: 'RGB blue',
-    } satisfies Record<PotTarget, string>,
+    noKit: 'Connect to let the kit’s knob control an output.',
+    targets: potTargetNames,
+    describe({enabled, target}: PotMapping): string {
+      if (target === 'none') {
+        return 'Off';
+      }
+      return potTargetNames[target] + (enabled ? '' : ' (off)');
+    },
+    targetSection: 'What the knob controls',
+    enable: 'Use the knob',
+    chooseTarget: 'Choose what it controls below',
+    paused: 'Off, so the Dashboard is in control',
+    locks: (cardName: string) => `The ${cardName} card is locked`,
+    controlsNothing: 'Not controlling anything',
+    describeLevel: (target: PotTarget, level: number) =>
+      `${potTargetNames[target]}: about ${level}${potTargetUnits[target] ?? ''}`,
+    loading: 'Reading the mapping…',
+    readFailed: (reason: string) => `The mapping couldn’t be read. ${reason}`,
+    writeFailed: (reason: string) => `Mapping: ${reason}`,
+  },
+
+  copySetup: {
+    title: 'Copy set-up',
+    rowTitle: 'Copy set-up to another kit',
+    rowDetail: 'Rules and potentiometer mapping',
   },
 } as const;

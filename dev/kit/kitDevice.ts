@@ -1,6 +1,6 @@
 import {computeSoilPercent, type SoilCalibration} from 'domain/calibration';
-import {MAX_COLOR_CHANNEL, MAX_SERVO_ANGLE, type Action} from 'domain/outputs';
-import type {PotMapping} from 'domain/potMapping';
+import type {Action} from 'domain/outputs';
+import {computeTargetLevel, type PotMapping} from 'domain/potMapping';
 import {parseReading} from 'domain/readings';
 import type {Rule} from 'domain/rules';
 import type {SensorKey} from 'domain/sensors';
@@ -92,22 +92,22 @@ export class KitDevice {
       getReading,
       runAction: action => this.runAction(action),
     });
-    if (this.potMapping.enabled) {
-      this.applyPotMapping(Number(getReading('pot')) / 100);
+    const potPercent = getReading('pot');
+    if (this.potMapping.enabled && typeof potPercent === 'number') {
+      this.applyPotMapping(potPercent);
     }
   }
 
-  private applyPotMapping(fraction: number) {
+  private applyPotMapping(potPercent: number) {
     const {target} = this.potMapping;
+    const level = computeTargetLevel(target, potPercent);
     const channels = {rgb_r: 'r', rgb_g: 'g', rgb_b: 'b'} as const;
     if (target === 'led') {
-      this.outputs.led = fraction > 0;
+      this.outputs.led = level > 0;
     } else if (target === 'servo') {
-      this.outputs.servo = Math.round(fraction * MAX_SERVO_ANGLE);
+      this.outputs.servo = level;
     } else if (target !== 'none') {
-      this.outputs.rgb[channels[target]] = Math.round(
-        fraction * MAX_COLOR_CHANNEL,
-      );
+      this.outputs.rgb[channels[target]] = level;
     }
   }
 

@@ -1,8 +1,22 @@
+import {addListener, nanoid} from '@reduxjs/toolkit';
 import type {PotMapping} from 'domain/potMapping';
-import type {RequestResult} from 'domain/requestResult';
-import {readFromKit} from './kitRequests';
-import {potMappingReceived} from './potMappingSlice';
+import {
+  isUnanswered,
+  type RequestFailure,
+  type RequestResult,
+} from 'domain/requestResult';
+import {strings} from 'strings';
+import {pollSucceeded} from './events';
+import {readFromKit, writeToKit} from './kitRequests';
+import {
+  mappingWriteConfirmed,
+  mappingWriteReverted,
+  mappingWriteIssued,
+  potMappingReceived,
+  selectPendingMappingWriteId,
+} from './potMappingSlice';
 import type {AppThunk} from './rootReducer';
+import {toastRequested} from './toastSlice';
 
 export function refreshPotMapping(): AppThunk<
   Promise<RequestResult<PotMapping>>
@@ -15,5 +29,65 @@ export function refreshPotMapping(): AppThunk<
       dispatch(potMappingReceived(result.value));
     }
     return result;
+  };
+}
+
+/** Reads the mapping now, and again after each successful poll until the kit answers. */
+function refreshPotMappingUntilAnswered(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const result = await dispatch(refreshPotMapping());
+    if (!result.ok && isUnanswered(result.failure)) {
+      dispatch(
+        addListener({
+          actionCreator: pollSucceeded,
+          effect: (_action, {unsubscribe}) => {
+            unsubscribe();
+            dispatch(refreshPotMappingUntilAnswered());
+          },
+        }),
+      );
+    }
+  };
+}
+
+/** Shows `mapping` at once and sends it. `onRevert` is called if it fails while it is still the newest write. */
+export function savePotMapping(
+  mapping: PotMapping,
+  onRevert?: (failure: RequestFailure) => void,
+): AppThunk<Promise<RequestResult<unknown>>> {
+  return async (dispatch, getState) => {
+    const write = {id: nanoid(), mapping};
+    dispatch(mappingWriteIssued(write));
+    const result = await dispatch(
+      writeToKit(client => client.writePotMapping(mapping)),
+    );
+    if (result.ok) {
+      dispatch(mappingWriteConfirmed(write));
+      return result;
+    }
+    if (selectPendingMappingWriteId(getState()) === write.id) {
+      dispatch(mappingWriteReverted());
+      onRevert?.(result.failure);
+    }
+    const {kind} = result.failure;
+    // After any other failure, the kit may have applied the write.
+    if (kind !== 'refused' && kind !== 'cancelled') {
+      dispatch(refreshPotMappingUntilAnswered());
+    }
+    return result;
+  };
+}
+
+/** Saves `mapping` and explains a revert in a toast. */
+export function changePotMapping(mapping: PotMapping): AppThunk {
+  return dispatch => {
+    dispatch(
+      savePotMapping(mapping, failure => {
+        const text = strings.potMapping.writeFailed(
+          strings.describeFailure(failure),
+        );
+        dispatch(toastRequested({text, tone: 'error'}));
+      }),
+    );
   };
 }

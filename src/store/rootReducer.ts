@@ -9,6 +9,7 @@ import type {OutputKey} from 'domain/outputs';
 import type {AppServices} from 'services/appServices';
 import type {KitClient} from 'services/kitClient';
 import type {PreferenceStorage} from 'services/preferenceStorage';
+import {calibrationSlice} from './calibrationSlice';
 import {connectionSlice} from './connectionSlice';
 import {environmentSlice} from './environmentSlice';
 import {outputsSlice} from './outputsSlice';
@@ -19,6 +20,7 @@ import {rulesSlice} from './rulesSlice';
 import {toastSlice} from './toastSlice';
 
 export const rootReducer = combineSlices(
+  calibrationSlice,
   connectionSlice,
   environmentSlice,
   outputsSlice,

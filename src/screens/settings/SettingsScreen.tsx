@@ -10,7 +10,6 @@ import {
 } from 'components';
 import {APP_VERSION} from 'config';
 import type {IconName} from 'domain/cards';
-import {getMappedOutput, type PotMapping} from 'domain/potMapping';
 import {THEME_PREFERENCES, type ThemePreference} from 'domain/preferences';
 import {SENSORS} from 'domain/sensors';
 import {useAppDispatch, useAppSelector} from 'hooks';
@@ -32,18 +31,14 @@ const THEME_ICONS: Record<ThemePreference, IconName> = {
   dark: 'weather-night',
 };
 
-function formatMappingState(mapping: PotMapping): string {
-  return getMappedOutput(mapping)
-    ? strings.potMapping.targets[mapping.target]
-    : strings.common.off;
-}
-
 function KitRows() {
   const navigation = useNavigation();
   const device = useAppSelector(selectDevice);
   const mapping = useAppSelector(selectPotMapping);
   const {needsKit} = strings.settings;
-  const mappingText = mapping ? formatMappingState(mapping) : undefined;
+  const mappingText = mapping
+    ? strings.potMapping.describe(mapping)
+    : undefined;
   return (
     <ListGroup>
       <ListRow
