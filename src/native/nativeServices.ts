@@ -6,8 +6,6 @@ import {createFirmwareFeed} from 'services/firmwareFeed';
 import {sendHttpRequest} from 'services/http';
 import {subscribeToAppActivity} from './appActivity';
 import {disableReachabilityProbe, subscribeToNetwork} from './network';
-import {NativeTimePicker} from './timePicker';
-import {NativeWebPageView} from './webPageView';
 
 export function createNativeServices(): AppServices {
   disableReachabilityProbe();
@@ -22,7 +20,12 @@ export function createNativeServices(): AppServices {
     openSystemSettings: () => Linking.openSettings(),
     applySystemTheme: theme =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
-    WebPageView: NativeWebPageView,
-    TimePicker: NativeTimePicker,
+    // The getters defer the evaluation of each library until a screen uses it.
+    get WebPageView() {
+      return require('./webPageView').NativeWebPageView;
+    },
+    get TimePicker() {
+      return require('./timePicker').NativeTimePicker;
+    },
   };
 }

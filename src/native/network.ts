@@ -1,4 +1,5 @@
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import type {NetworkState} from 'domain/connectionDiagnosis';
 import type {Subscribe} from 'services/appServices';
 
@@ -17,5 +18,18 @@ function toNetworkState(state: NetInfoState): NetworkState {
   return {type, ipAddress: null, subnetMask: null};
 }
 
-export const subscribeToNetwork: Subscribe<NetworkState> = listener =>
-  NetInfo.addEventListener(state => listener(toNetworkState(state)));
+export const subscribeToNetwork: Subscribe<NetworkState> = listener => {
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(state =>
+    listener(toNetworkState(state)),
+  );
+  // iOS sends no event for a change of Wi-Fi network made while the app was in the background.
+  const appStateSubscription = AppState.addEventListener('change', status => {
+    if (status === 'active') {
+      NetInfo.refresh();
+    }
+  });
+  return () => {
+    unsubscribeFromNetInfo();
+    appStateSubscription.remove();
+  };
+};

@@ -1,4 +1,4 @@
-import {WebView} from 'react-native-webview';
+import {WebView, type WebViewNavigation} from 'react-native-webview';
 import {isHttpsUrl} from 'domain/httpsUrl';
 import type {WebPageViewProps} from 'services/appServices';
 
@@ -8,6 +8,15 @@ export function NativeWebPageView({
   onTitleChange,
   onError,
 }: WebPageViewProps) {
+  function handleNavigation(navigation: WebViewNavigation) {
+    // Android allows a navigation when onShouldStartLoadWithRequest takes over 250 ms to answer.
+    if (navigation.url.startsWith('http:')) {
+      onError();
+    } else {
+      onTitleChange(navigation.title);
+    }
+  }
+
   return (
     <WebView
       source={{uri: url}}
@@ -15,10 +24,15 @@ export function NativeWebPageView({
       // A URL outside the whitelist would go to Linking.openURL without reaching the callback.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={request => isHttpsUrl(request.url)}
+      // A new window or a link preview would load its URL without the callback.
       setSupportMultipleWindows={false}
+      allowsLinkPreview={false}
       onLoadProgress={({nativeEvent}) => onProgress(nativeEvent.progress)}
-      onNavigationStateChange={({title}) => onTitleChange(title)}
+      onNavigationStateChange={handleNavigation}
       onError={onError}
+      // The view goes blank when the system ends its process.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
     />
   );
 }
