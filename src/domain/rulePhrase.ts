@@ -16,3 +16,7 @@ export function createPhrase(
     ].filter(span => span.text !== '');
   });
 }
+
+export function joinPhrase(phrase: Phrase): string {
+  return phrase.map(span => span.text).join('');
+}

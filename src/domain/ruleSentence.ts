@@ -2,7 +2,7 @@ import {strings} from 'strings';
 import {findColorName, formatHexColor} from './colors';
 import type {Action} from './outputs';
 import {getSensorUnit} from './readings';
-import {createPhrase, type Phrase} from './rulePhrase';
+import {createPhrase, joinPhrase, type Phrase} from './rulePhrase';
 import type {Condition, RuleLogic} from './rules';
 import type {SensorKey} from './sensors';
 
@@ -17,7 +17,7 @@ export function formatThreshold(sensor: SensorKey, value: number): string {
 }
 
 /** Formats 90 as "1 min 30 s". */
-export function formatDuration(seconds: number): string {
+function formatDuration(seconds: number): string {
   if (!Number.isInteger(seconds) || seconds <= 0) {
     return words.blank;
   }
@@ -97,7 +97,7 @@ function describeTrigger(rule: RuleLogic): Phrase {
   return conditions ? words.dailyAtIf(time, conditions) : words.dailyAt(time);
 }
 
-function describeAction({target, payload}: Action): Phrase {
+export function describeAction({target, payload}: Action): Phrase {
   const describeTurn = (state: string) =>
     words.turn(words.outputNouns[target], state.toLowerCase());
   switch (target) {
@@ -145,7 +145,5 @@ export function describeRule(rule: RuleLogic): Phrase {
 }
 
 export function formatRuleSummary(rule: RuleLogic): string {
-  return describeRule(rule)
-    .map(span => span.text)
-    .join('');
+  return joinPhrase(describeRule(rule));
 }

@@ -66,6 +66,10 @@ function createDefaultLogic(sensor: SensorKey | undefined): RuleLogic {
   };
 }
 
+export function createUnnamedRule(kitSensors: readonly SensorKey[]): Rule {
+  return createNewRule('', createDefaultLogic(kitSensors[0]));
+}
+
 /** Returns `base` and `suffix`, numbered if that name is taken, with `base` shortened to fit. */
 export function findFreeName(
   entries: readonly RuleEntry[],
@@ -110,7 +114,7 @@ function createRuleFromSource(
     const name = strings.ruleNames.forSensor(strings.cardNames[sensorKey]);
     return createNamedRule(createDefaultLogic(sensorKey), name);
   }
-  return createNewRule('', createDefaultLogic(kitSensors[0]));
+  return createUnnamedRule(kitSensors);
 }
 
 /** Returns the rule with which the editor opens, or the reason why it cannot open. */

@@ -96,11 +96,15 @@ export type RuleLogic = Pick<
   'join' | 'conditions' | 'timer' | 'actions' | 'repeat'
 >;
 
+export function createRuleId(): string {
+  return uuid.v4();
+}
+
 /** Returns an enabled, idle rule with a new id. */
 export function createNewRule(name: string, logic: RuleLogic): Rule {
   const {join, conditions, timer, actions, repeat} = logic;
   return {
-    id: uuid.v4(),
+    id: createRuleId(),
     name,
     enabled: true,
     state: 'idle',

@@ -54,6 +54,8 @@ export function RootNavigator() {
         />
         <Stack.Screen
           name="RuleEditor"
+          // The default of 50 pt would take a drag that starts on a slider.
+          options={{gestureResponseDistance: 20}}
           getComponent={() =>
             require('screens/rules/editor/RuleEditorScreen').RuleEditorScreen
           }

@@ -25,7 +25,8 @@ type RulesState = {
   creations: {rule: Rule; kitId: string | null}[];
   pendingOperations: {id: string; operation: RuleOperation}[];
   /** The app's id of the rule that the editor saved last. */
-  lastSave: {id: string; isOfferDismissed: boolean} | null;
+  lastSave: {id: string} | null;
+  isOppositeOfferDismissed: boolean;
 };
 
 const initialState: RulesState = {
@@ -34,6 +35,7 @@ const initialState: RulesState = {
   creations: [],
   pendingOperations: [],
   lastSave: null,
+  isOppositeOfferDismissed: false,
 };
 
 /** Keeps the identity of each unchanged entry, and of an unchanged list, so that neither renders again. */
@@ -95,12 +97,11 @@ export const rulesSlice = createSlice({
       );
     },
     ruleEditSaved(state, action: PayloadAction<string>) {
-      state.lastSave = {id: action.payload, isOfferDismissed: false};
+      state.lastSave = {id: action.payload};
+      state.isOppositeOfferDismissed = false;
     },
     oppositeOfferDismissed(state) {
-      if (state.lastSave) {
-        state.lastSave.isOfferDismissed = true;
-      }
+      state.isOppositeOfferDismissed = true;
     },
   },
   extraReducers: builder => {
@@ -121,6 +122,10 @@ export const rulesSlice = createSlice({
     selectPendingOperation: (state, id: string | null) =>
       state.pendingOperations.find(pending => pending.id === id)?.operation,
     selectLastSave: state => state.lastSave,
+    /** The kit's id of the rule that the editor saved last. */
+    selectLastSavedId: state =>
+      state.lastSave && (findStoredRule(state, state.lastSave.id)?.id ?? null),
+    selectIsOppositeOfferDismissed: state => state.isOppositeOfferDismissed,
   },
 });
 
@@ -142,4 +147,6 @@ export const {
   selectIsCreationUnconfirmed,
   selectPendingOperation,
   selectLastSave,
+  selectLastSavedId,
+  selectIsOppositeOfferDismissed,
 } = rulesSlice.selectors;
