@@ -1,9 +1,95 @@
-import {ScreenFrame, ScreenHeader} from 'components';
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
+import {
+  AppButton,
+  Banner,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  ScreenFrame,
+  ScreenHeader,
+  ScrollColumn,
+} from 'components';
+import {MAX_RULE_COUNT} from 'domain/rules';
+import {SENSORS, type SensorKey} from 'domain/sensors';
+import {useAppSelector, useLivePolling} from 'hooks';
+import {NoKitState, ReconnectingBanner} from 'screens/shared/connectionStates';
+import {selectHasKit, selectIsKitReachable} from 'store/connectionSlice';
+import {selectIsKitFull} from 'store/rulesSlice';
+import {selectSensorStatus} from 'store/sensorStatus';
+import {strings} from 'strings';
+import {SensorHistory} from './sensorHistory';
 
-export function SensorDetailScreen() {
+const text = strings.sensorDetail;
+const MAX_CHART_WIDTH = 900;
+
+type Params = {sensorKey: SensorKey};
+
+function SensorContent({sensorKey}: Params) {
+  const navigation = useNavigation();
+  const status = useAppSelector(state => selectSensorStatus(state, sensorKey));
+  const isReachable = useAppSelector(selectIsKitReachable);
+  const isKitFull = useAppSelector(selectIsKitFull);
+  const {icon, guideId} = SENSORS[sensorKey];
+  const openGuide = () => navigation.navigate('Guide', {guideId});
+
+  if (status === 'notOnKit') {
+    return (
+      <EmptyState
+        icon={icon}
+        title={strings.readings.notOnKit}
+        message={text.notOnKit}>
+        <AppButton title={strings.readings.seeGuide} onPress={openGuide} />
+      </EmptyState>
+    );
+  }
+
+  // The banner is below the chart, so a reading that comes and goes does not move it.
+  return (
+    <SensorHistory sensorKey={sensorKey}>
+      {status === 'noReading' && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          action={{title: strings.readings.checkWiring, onPress: openGuide}}>
+          {text.noReading}
+        </Banner>
+      )}
+      <ListGroup>
+        <ListRow
+          testID="detail-guide-row"
+          icon="book-open-variant"
+          title={text.guide(strings.cardNames[sensorKey])}
+          subtitle={text.guideDetail}
+          onPress={openGuide}
+        />
+        <ListRow
+          testID="detail-new-rule-row"
+          icon="plus-circle-outline"
+          title={text.newRule}
+          subtitle={isKitFull ? text.ruleLimit(MAX_RULE_COUNT) : undefined}
+          disabled={isKitFull || !isReachable}
+          onPress={() => navigation.navigate('RuleEditor', {sensorKey})}
+        />
+      </ListGroup>
+    </SensorHistory>
+  );
+}
+
+export function SensorDetailScreen({route}: StaticScreenProps<Params>) {
+  useLivePolling();
+  const {sensorKey} = route.params;
+  const hasKit = useAppSelector(selectHasKit);
   return (
     <ScreenFrame>
-      <ScreenHeader title="SensorDetail" />
+      <ScreenHeader title={strings.cardNames[sensorKey]} />
+      <ScrollColumn maxWidth={MAX_CHART_WIDTH}>
+        <ReconnectingBanner />
+        {hasKit ? (
+          <SensorContent key={sensorKey} sensorKey={sensorKey} />
+        ) : (
+          <NoKitState message={text.noKit} />
+        )}
+      </ScrollColumn>
     </ScreenFrame>
   );
 }
