@@ -1,9 +1,72 @@
-import {ScreenFrame, ScreenHeader} from 'components';
+import {StyleSheet, View} from 'react-native';
+import LogoImage from 'assets/logo.svg';
+import {
+  BodyText,
+  CaptionText,
+  ListGroup,
+  ListRow,
+  ScreenFrame,
+  ScreenHeader,
+  ScrollColumn,
+  SectionLabel,
+  TitleText,
+} from 'components';
+import {APP_VERSION} from 'config';
+import {useAppTheme} from 'contexts';
+import {strings} from 'strings';
+import {LIBRARY_LICENSES} from './libraryLicenses';
+
+const text = strings.about;
 
 export function AboutScreen() {
+  const {colors} = useAppTheme();
   return (
     <ScreenFrame>
-      <ScreenHeader title="About" />
+      <ScreenHeader title={text.title} />
+      {/* Nothing in the column takes focus, so a keyboard needs the column itself to scroll it. */}
+      <ScrollColumn tabIndex={0}>
+        <View style={styles.identity}>
+          <LogoImage aria-hidden width={72} height={72} />
+          <TitleText style={styles.name}>{strings.appName}</TitleText>
+          <BodyText tone="mutedText" style={styles.tagline}>
+            {text.tagline}
+          </BodyText>
+          <CaptionText>{text.version(APP_VERSION)}</CaptionText>
+        </View>
+        <SectionLabel>{text.privacySection}</SectionLabel>
+        <ListGroup>
+          {text.promises.map(promise => (
+            <ListRow
+              key={promise.icon}
+              {...promise}
+              iconColor={colors.primary}
+            />
+          ))}
+        </ListGroup>
+        <SectionLabel>{text.librariesSection}</SectionLabel>
+        <ListGroup>
+          {Object.entries(LIBRARY_LICENSES).map(([name, license]) => (
+            <View key={name} accessible style={styles.library}>
+              <BodyText style={styles.libraryName}>{name}</BodyText>
+              <CaptionText>{license}</CaptionText>
+            </View>
+          ))}
+        </ListGroup>
+      </ScrollColumn>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: {alignItems: 'center', gap: 4, paddingTop: 18, paddingBottom: 6},
+  name: {marginTop: 8, fontSize: 26},
+  tagline: {textAlign: 'center'},
+  library: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 10,
+    paddingHorizontal: 16,
+  },
+  libraryName: {flex: 1, fontSize: 14, lineHeight: 20},
+});
