@@ -1,9 +1,127 @@
-import {ScreenFrame, ScreenHeader} from 'components';
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  Banner,
+  ListGroup,
+  ListRow,
+  ScreenFrame,
+  ScreenHeader,
+  ScrollColumn,
+} from 'components';
+import type {GuideId} from 'domain/cards';
+import {isSensorKey} from 'domain/sensors';
+import {GUIDES, listRelatedCards} from 'guides/catalog';
+import {useAppSelector} from 'hooks';
+import {selectSensorStatus} from 'store/sensorStatus';
+import {strings} from 'strings';
+import {layout} from 'theme';
+import {
+  AppearanceCard,
+  ExtraPartsCard,
+  HowItWorksCard,
+  SafetyCard,
+} from './infoCards';
+import {MistakesSheet} from './mistakesSheet';
+import {PinMapCard, PinTableCard} from './pinCards';
+import {RelatedLinks} from './relatedLinks';
+import {TestCard} from './testCard/testCard';
+import {useTwoColumns} from './useTwoColumns';
+import {WiringCard} from './wiringCard';
 
-export function GuideScreen() {
+type NoReadingBannerProps = {guideId: GuideId; onShowChecks(): void};
+
+/** Shown when the guide opens without a reading. It never appears later, which would move the page under the reader. */
+function NoReadingBanner({guideId, onShowChecks}: NoReadingBannerProps) {
+  const lacksReading = useAppSelector(state =>
+    listRelatedCards(guideId).some(
+      cardId =>
+        isSensorKey(cardId) &&
+        selectSensorStatus(state, cardId) === 'noReading',
+    ),
+  );
+  const [isShown, setIsShown] = useState(lacksReading);
+  if (isShown && !lacksReading) {
+    setIsShown(false);
+  }
+  return (
+    isShown && (
+      <Banner
+        tone="warning"
+        icon="alert-outline"
+        action={{
+          testID: 'no-reading-checks-button',
+          title: strings.guide.check,
+          onPress: onShowChecks,
+        }}>
+        {strings.guide.noReading}
+      </Banner>
+    )
+  );
+}
+
+function GuideContent({guideId}: {guideId: GuideId}) {
+  const guide = GUIDES[guideId];
+  const {hasTwoColumns, maxWidth} = useTwoColumns();
+  const [areChecksShown, setAreChecksShown] = useState(false);
+  const showChecks = () => setAreChecksShown(true);
+  const columnStyle = [styles.column, hasTwoColumns && styles.half];
   return (
     <ScreenFrame>
-      <ScreenHeader title="Guide" />
+      <ScreenHeader title={guide.title} />
+      <ScrollColumn maxWidth={maxWidth}>
+        <NoReadingBanner guideId={guideId} onShowChecks={showChecks} />
+        <View style={[styles.column, hasTwoColumns && styles.row]}>
+          <View style={columnStyle}>
+            <AppearanceCard guideId={guideId} />
+            {guide.warning && (
+              <Banner tone="danger" icon="alert">
+                {guide.warning}
+              </Banner>
+            )}
+            <ExtraPartsCard wiring={guide.wiring} />
+            <WiringCard guideId={guideId} />
+            <PinTableCard wiring={guide.wiring} />
+          </View>
+          <View style={columnStyle}>
+            <SafetyCard notes={guide.safetyNotes} />
+            <TestCard guideId={guideId} onShowChecks={showChecks} />
+            <ListGroup>
+              <ListRow
+                testID="guide-checks-row"
+                icon="wrench-outline"
+                title={strings.guide.notWorking}
+                subtitle={strings.guide.mistakeCount(
+                  guide.commonMistakes.length,
+                )}
+                onPress={showChecks}
+              />
+            </ListGroup>
+            <HowItWorksCard text={guide.howItWorks} />
+            {guideId === 'esp32' && <PinMapCard />}
+            <RelatedLinks guideId={guideId} />
+          </View>
+        </View>
+      </ScrollColumn>
+      {areChecksShown && (
+        <MistakesSheet
+          mistakes={guide.commonMistakes}
+          onClose={() => setAreChecksShown(false)}
+        />
+      )}
     </ScreenFrame>
   );
 }
+
+export function GuideScreen({route}: StaticScreenProps<{guideId: GuideId}>) {
+  // The key discards the step and the test result when the route changes to another guide.
+  return (
+    <GuideContent key={route.params.guideId} guideId={route.params.guideId} />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {gap: layout.gap},
+  row: {flexDirection: 'row'},
+  half: {flex: 1},
+});

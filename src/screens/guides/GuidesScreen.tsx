@@ -1,9 +1,131 @@
-import {ScreenFrame, ScreenHeader} from 'components';
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppButton,
+  EmptyState,
+  IconButton,
+  ScreenFrame,
+  SectionLabel,
+  TextField,
+  useColumnStyle,
+} from 'components';
+import type {GuideId} from 'domain/cards';
+import {getGuideGroup, searchGuides, type GuideGroup} from 'guides/catalog';
+import {TabHeader} from 'screens/shared/tabHeader';
+import {strings} from 'strings';
+import {layout} from 'theme';
+import {GuideRow} from './guideRow';
+import {useTwoColumns} from './useTwoColumns';
+
+type ListItem =
+  {type: 'heading'; id: GuideGroup} | {type: 'guide'; id: GuideId};
+
+const GROUPS = Object.keys(strings.guides.groups) as GuideGroup[];
+
+function listItems(query: string): ListItem[] {
+  const matches = searchGuides(query);
+  return GROUPS.flatMap((group): ListItem[] => {
+    const guides = matches
+      .filter(id => getGuideGroup(id) === group)
+      .map((id): ListItem => ({type: 'guide', id}));
+    return guides.length > 0 ? [{type: 'heading', id: group}, ...guides] : [];
+  });
+}
+
+function renderItem({item}: {item: ListItem}) {
+  return item.type === 'heading' ? (
+    <SectionLabel style={styles.heading}>
+      {strings.guides.groups[item.id]}
+    </SectionLabel>
+  ) : (
+    <GuideRow guideId={item.id} />
+  );
+}
+
+function GuideList({query, onClear}: {query: string; onClear(): void}) {
+  const {hasTwoColumns, maxWidth} = useTwoColumns();
+  const {paddingHorizontal, paddingBottom} = useColumnStyle(maxWidth);
+  const columnCount = hasTwoColumns ? 2 : 1;
+  const items = listItems(query);
+  return (
+    <FlashList
+      // Other results get a new list: it starts at the top, and FlashList throws when a removed row reports its layout late.
+      key={items.map(item => item.id).join()}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => item.id}
+      getItemType={item => item.type}
+      numColumns={columnCount}
+      overrideItemLayout={(itemLayout, item) => {
+        itemLayout.span = item.type === 'heading' ? columnCount : 1;
+      }}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // Each row has half of the gap as its margin.
+      contentContainerStyle={{
+        paddingHorizontal: paddingHorizontal - layout.gap / 2,
+        paddingBottom,
+      }}
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          title={strings.guides.noMatchTitle}
+          message={strings.guides.noMatch}>
+          <AppButton
+            testID="show-all-guides-button"
+            title={strings.guides.showAll}
+            onPress={onClear}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}
 
 export function GuidesScreen() {
+  const [query, setQuery] = useState('');
+  const {paddingHorizontal} = useColumnStyle(useTwoColumns().maxWidth);
   return (
     <ScreenFrame>
-      <ScreenHeader title="Guides" />
+      <TabHeader title={strings.tabs.guides} />
+      <View style={[styles.searchRow, {paddingHorizontal}]}>
+        <TextField
+          testID="guide-search-input"
+          label={strings.guides.searchLabel}
+          isLabelHidden
+          icon="magnify"
+          placeholder={strings.guides.searchPlaceholder}
+          value={query}
+          onChangeText={setQuery}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          style={styles.searchField}
+        />
+        {query !== '' && (
+          <IconButton
+            testID="clear-search-button"
+            icon="close"
+            label={strings.guides.clearSearch}
+            onPress={() => setQuery('')}
+          />
+        )}
+      </View>
+      <GuideList query={query} onClear={() => setQuery('')} />
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingTop: layout.gap,
+    paddingBottom: 4,
+  },
+  searchField: {flex: 1},
+  heading: {marginTop: 10, marginBottom: 4, marginHorizontal: 11},
+});

@@ -1,0 +1,113 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {
+  AccentBar,
+  BodyText,
+  CaptionText,
+  Card,
+  Icon,
+  TitleText,
+} from 'components';
+import {useAppTheme} from 'contexts';
+import {CARDS} from 'domain/cardPrefs';
+import type {GuideId} from 'domain/cards';
+import {GUIDES, listRelatedCards} from 'guides/catalog';
+import type {Wiring} from 'guides/wiring/wiring';
+import {listExtraParts, type ExtraPart} from 'guides/wiring/wiringText';
+import {strings} from 'strings';
+import {PART_COLORS} from './diagram/diagramColors';
+import {InlinePartShape} from './diagram/inlinePartShape';
+import {PartTile} from './partTile';
+import {SectionCard} from './sectionCard';
+
+const PICTURE_SIZE = {width: 60, height: 40};
+
+export function AppearanceCard({guideId}: {guideId: GuideId}) {
+  const {accents, colors} = useAppTheme();
+  const guide = GUIDES[guideId];
+  const [cardId] = listRelatedCards(guideId);
+  return (
+    <Card style={styles.appearance}>
+      <View style={styles.appearanceTexts}>
+        <AccentBar
+          color={cardId ? accents[CARDS[cardId].accent] : colors.primary}
+        />
+        <TitleText>{guide.partName}</TitleText>
+        <BodyText tone="mutedText" style={styles.prose}>
+          {guide.appearance}
+        </BodyText>
+      </View>
+      <PartTile guide={guide} width={116} />
+    </Card>
+  );
+}
+
+function ExtraPartPicture({picture}: Pick<ExtraPart, 'picture'>) {
+  if ('kind' in picture) {
+    return (
+      <Svg aria-hidden {...PICTURE_SIZE} viewBox="-21 -14 42 28">
+        <Path d="M-21 0h42" stroke={PART_COLORS.leg} strokeWidth={1.6} />
+        <InlinePartShape part={picture} />
+      </Svg>
+    );
+  }
+  const PartImage = picture;
+  return <PartImage aria-hidden {...PICTURE_SIZE} />;
+}
+
+export function ExtraPartsCard({wiring}: {wiring: Wiring}) {
+  const parts = listExtraParts(wiring);
+  return (
+    <SectionCard testID="extra-parts-card" title={strings.guide.extraParts}>
+      {parts.length === 0 && (
+        <BodyText tone="mutedText" style={styles.prose}>
+          {strings.guide.noExtraParts}
+        </BodyText>
+      )}
+      {parts.map(({name, detail, picture}) => (
+        <View key={name} accessible style={styles.extraPart}>
+          <ExtraPartPicture picture={picture} />
+          <View style={styles.rowText}>
+            <BodyText>{name}</BodyText>
+            <CaptionText>{detail}</CaptionText>
+          </View>
+        </View>
+      ))}
+    </SectionCard>
+  );
+}
+
+export function SafetyCard({notes}: {notes: readonly string[]}) {
+  const {accents} = useAppTheme();
+  return (
+    <SectionCard title={strings.guide.safety}>
+      {notes.map(note => (
+        <View key={note} style={styles.note}>
+          <Icon name="shield-alert-outline" size={20} color={accents.amber} />
+          <BodyText style={[styles.prose, styles.rowText]}>{note}</BodyText>
+        </View>
+      ))}
+    </SectionCard>
+  );
+}
+
+export function HowItWorksCard({text}: {text: string}) {
+  return (
+    <SectionCard title={strings.guide.howItWorks}>
+      {text.split('\n\n').map(paragraph => (
+        <BodyText key={paragraph} style={styles.prose}>
+          {paragraph}
+        </BodyText>
+      ))}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  appearance: {flexDirection: 'row', alignItems: 'center'},
+  appearanceTexts: {flex: 1, gap: 5},
+  prose: {fontSize: 15, lineHeight: 21},
+  extraPart: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  note: {flexDirection: 'row', gap: 10},
+  rowText: {flex: 1},
+});
