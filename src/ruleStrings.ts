@@ -118,7 +118,7 @@ export const ruleStrings = {
     delete: 'Delete',
     more: 'More for',
     deleteTitle: (name: string) => `Delete “${name}”?`,
-    deleteMessage: 'The kit forgets this rule. You can’t undo this.',
+    deleteMessage: 'The kit will forget this rule for good.',
     unsupported: 'Unsupported',
     unsupportedDetail:
       'This app can’t read this rule, so it leaves it as it is.',
@@ -179,11 +179,12 @@ export const ruleStrings = {
       '==': '=',
       '!=': '≠',
     } satisfies Record<Operator, string>,
+    booleanOperators: {'==': 'is', '!=': 'is not'},
     threshold: (sensorName: string) => `${sensorName} value`,
     booleanChoice: (word: string, value: boolean) => `${word} (${value})`,
     isTrue: 'True now',
     isFalse: 'Not true now',
-    reading: (text: string) => `It reads ${text}`,
+    reading: (text: string) => `Reading: ${text}`,
     outOfRange: (min: number, max: string) =>
       `This sensor only measures from ${min} to ${max}.`,
     contradiction: (noun: string) =>

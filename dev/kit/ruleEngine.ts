@@ -14,6 +14,7 @@ type EngineInput = {
   runAction(action: Action): void;
 };
 
+/** With `interval`, a daily timer stays open from its minute until midnight. */
 function isTimerOpen({timer, repeat}: Rule, run: RuleRun, now: number) {
   if (timer === null) {
     return true;

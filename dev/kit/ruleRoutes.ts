@@ -78,8 +78,11 @@ export function handleRuleRequest(
       if (!stored.enabled) {
         return createErrorReply(409, 'the rule is disabled');
       }
-      stored.state = 'running';
-      device.restartRuleTimer(stored);
+      // Android can resend a POST, which must not fire the rule a second time.
+      if (stored.state !== 'running') {
+        stored.state = 'running';
+        device.restartRuleTimer(stored);
+      }
       return OK_REPLY;
     case 'POST stop':
       stored.state = 'stopped';

@@ -22,6 +22,15 @@ function createScreenOptions(duration: number): StackNavigationOptions {
   };
 }
 
+function createRuleEditorOptions(duration: number): StackNavigationOptions {
+  return {
+    // The rule list measures itself while the editor closes, which a scaling transition would distort.
+    animation: duration === 0 ? 'none' : 'slide_from_right',
+    // The default of 50 pt would take a drag that starts on a slider.
+    gestureResponseDistance: 20,
+  };
+}
+
 // `getComponent` defers the evaluation of a screen and its libraries until it is opened.
 export function RootNavigator() {
   const theme = useAppTheme();
@@ -54,8 +63,7 @@ export function RootNavigator() {
         />
         <Stack.Screen
           name="RuleEditor"
-          // The default of 50 pt would take a drag that starts on a slider.
-          options={{gestureResponseDistance: 20}}
+          options={createRuleEditorOptions(duration)}
           getComponent={() =>
             require('screens/rules/editor/RuleEditorScreen').RuleEditorScreen
           }

@@ -3,6 +3,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import {
   AccentBar,
   AppButton,
+  CaptionText,
   Card,
   Icon,
   IconButton,
@@ -43,15 +44,20 @@ function RuleStatus({rule}: {rule: Rule}) {
     stopped: colors.outline,
   };
   return (
-    <StatusLabel
-      testID={`rule-${rule.id}-status`}
-      dotColor={dotColors[rule.state]}>
-      <Text style={[styles.state, isRunning && {color: colors.success}]}>
-        {strings.rules.states[rule.state]}
-      </Text>
-      {' · '}
-      {rule.enabled || isRunning ? lastRunText : strings.rules.enableFirst}
-    </StatusLabel>
+    <View testID={`rule-${rule.id}-status`} accessible style={styles.status}>
+      <StatusLabel dotColor={dotColors[rule.state]}>
+        <Text
+          style={[
+            styles.state,
+            {color: isRunning ? colors.success : colors.text},
+          ]}>
+          {strings.rules.states[rule.state]}
+        </Text>
+      </StatusLabel>
+      <CaptionText>
+        {rule.enabled || isRunning ? lastRunText : strings.rules.enableFirst}
+      </CaptionText>
+    </View>
   );
 }
 
@@ -61,7 +67,7 @@ function RuleFlow({rule, isMuted}: {rule: Rule; isMuted: boolean}) {
   const {sensors, outputs} = listRuleParts(rule);
   const [mainPart = 'led'] = [...sensors, ...outputs];
   const renderIcon = (id: typeof mainPart) => (
-    <PartIcon key={id} id={id} size={17} isMuted={isMuted} />
+    <PartIcon key={id} id={id} size={16} isMuted={isMuted} />
   );
   return (
     <View style={styles.flow}>
@@ -69,9 +75,9 @@ function RuleFlow({rule, isMuted}: {rule: Rule; isMuted: boolean}) {
         color={isMuted ? colors.outline : accents[CARDS[mainPart].accent]}
       />
       <View style={styles.icons}>
-        {rule.timer && <Icon name="clock-outline" size={17} />}
+        {rule.timer && <Icon name="clock-outline" size={16} />}
         {sensors.map(renderIcon)}
-        <Icon name="arrow-right-thin" size={17} />
+        <Icon name="arrow-right-thin" size={16} />
         {outputs.map(renderIcon)}
       </View>
     </View>
@@ -97,9 +103,11 @@ export function RuleCard({entry, rule}: {entry: RuleEntry; rule: Rule}) {
       testID={`rule-${id}`}
       style={[styles.card, pending === 'delete' && styles.deleting]}>
       <View>
-        <RuleFlow rule={rule} isMuted={!isEnabled || isReadOnly} />
         <View style={styles.titleRow}>
-          <TitleText style={styles.title}>{name}</TitleText>
+          <View style={styles.heading}>
+            <RuleFlow rule={rule} isMuted={!isEnabled || isReadOnly} />
+            <TitleText style={styles.title}>{name}</TitleText>
+          </View>
           <Toggle
             testID={`rule-${id}-enabled-switch`}
             label={strings.rules.enabled(name)}
@@ -117,9 +125,7 @@ export function RuleCard({entry, rule}: {entry: RuleEntry; rule: Rule}) {
         />
       )}
       <View style={styles.footer}>
-        <View style={styles.status}>
-          <RuleStatus rule={rule} />
-        </View>
+        <RuleStatus rule={rule} />
         <View style={styles.buttons}>
           <AppButton
             testID={`rule-${id}-${nextOperation}-button`}
@@ -159,11 +165,16 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     gap: 2,
   },
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  title: {flex: 1, fontSize: 17},
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginBottom: 6,
+  },
+  heading: {flex: 1, gap: 4},
+  title: {fontSize: 17},
   sentence: {fontSize: 15, lineHeight: 21},
   footer: {
     flexDirection: 'row',
@@ -173,7 +184,13 @@ const styles = StyleSheet.create({
     columnGap: 6,
     marginTop: 'auto',
   },
-  status: {flexGrow: 1, flexBasis: 100},
+  status: {
+    flexGrow: 1,
+    flexBasis: 100,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+  },
   state: {fontWeight: '700'},
   buttons: {flexDirection: 'row', alignItems: 'center', marginRight: -10},
   mainButton: {marginRight: 4},

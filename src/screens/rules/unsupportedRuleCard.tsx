@@ -30,7 +30,7 @@ export function UnsupportedRuleCard({entry}: {entry: RuleEntry}) {
 
 const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: 8, paddingTop: 16, paddingBottom: 10},
-  title: {marginTop: 8, fontSize: 17},
+  title: {fontSize: 17},
   detail: {fontSize: 15, lineHeight: 21},
   footer: {
     flexDirection: 'row',

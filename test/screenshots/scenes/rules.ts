@@ -69,6 +69,16 @@ export const scenes = [
     },
   },
   {
+    name: 'rules-saved-in-long-list',
+    async arrange(session) {
+      await openRules(session, createRules(12));
+      await session.tap('rule-new-button');
+      await session.getByTestId('rule-name-input').fill('Warm room');
+      await session.tap('rule-save-button');
+      await session.getByTestId('opposite-offer').waitFor();
+    },
+  },
+  {
     name: 'rules-menu',
     async arrange(session) {
       await openRules(session, createThreeRules());

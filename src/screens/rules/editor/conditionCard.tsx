@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Card, ChoiceChips} from 'components';
+import {Card, ChoiceChips, type Choice} from 'components';
 import {formatReading, getSensorUnit} from 'domain/readings';
 import {joinPhrase} from 'domain/rulePhrase';
 import {OPERATORS, type Operator} from 'domain/rules';
@@ -17,29 +17,38 @@ import {NumberField} from './numberField';
 import {PartButton, RemoveButton} from './partButtons';
 import {SensorSheet} from './partSheets';
 
-const BOOLEAN_OPERATORS = ['==', '!='] as const;
 /** In a narrower window, six 44 pt chips would wrap as five and one. */
 const MIN_WIDTH_FOR_SIX_CHIPS = 344;
 
 type Props = {index: number; sensor: SensorKey};
 
+const NUMBER_OPERATOR_CHOICES = OPERATORS.map(op => ({
+  value: op,
+  title: strings.ruleEditor.operatorSymbols[op],
+  label: joinPhrase(strings.ruleSentence.comparisons[op].state),
+}));
+
+const BOOLEAN_OPERATOR_CHOICES = (['==', '!='] as const).map(op => {
+  const {operatorSymbols, booleanOperators} = strings.ruleEditor;
+  const label = booleanOperators[op];
+  return {value: op, title: `${operatorSymbols[op]} ${label}`, label};
+});
+
 function OperatorChips({
   index,
-  operators,
+  choices,
 }: {
   index: number;
-  operators: readonly Operator[];
+  choices: Choice<Operator>[];
 }) {
   const dispatch = useEditorDispatch();
   const selected = useEditorSelector(({draft}) => draft.conditions[index]?.op);
   return (
     <ChoiceChips
       label={strings.ruleEditor.comparison}
-      choices={operators.map(op => ({
-        value: op,
-        title: strings.ruleEditor.operatorSymbols[op],
-        label: joinPhrase(strings.ruleSentence.comparisons[op].state),
-        testID: `condition-${index}-op-${op}`,
+      choices={choices.map(choice => ({
+        ...choice,
+        testID: `condition-${index}-op-${choice.value}`,
       }))}
       value={selected}
       onChange={op => dispatch(conditionChanged({index, changes: {op}}))}
@@ -81,18 +90,13 @@ function ValueInput({index, sensor}: Props) {
 
 function NumberComparison(props: Props) {
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SIX_CHIPS;
-  const rows = isNarrow
-    ? [OPERATORS.slice(0, 3), OPERATORS.slice(3)]
-    : [OPERATORS];
+  const choices = NUMBER_OPERATOR_CHOICES;
+  const rows = isNarrow ? [choices.slice(0, 3), choices.slice(3)] : [choices];
   return (
     <>
       <View style={styles.operatorRows}>
-        {rows.map(operators => (
-          <OperatorChips
-            key={operators[0]}
-            index={props.index}
-            operators={operators}
-          />
+        {rows.map((row, rowIndex) => (
+          <OperatorChips key={rowIndex} index={props.index} choices={row} />
         ))}
       </View>
       <View style={editorStyles.wrappingRow}>
@@ -107,7 +111,7 @@ function NumberComparison(props: Props) {
 function BooleanComparison(props: Props) {
   return (
     <>
-      <OperatorChips index={props.index} operators={BOOLEAN_OPERATORS} />
+      <OperatorChips index={props.index} choices={BOOLEAN_OPERATOR_CHOICES} />
       <ValueInput {...props} />
       <View style={editorStyles.wrappingRow}>
         <ConditionStatus {...props} />

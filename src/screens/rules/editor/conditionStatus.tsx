@@ -22,7 +22,7 @@ const VERDICTS = {
     title: strings.ruleEditor.isTrue,
   },
   false: {
-    icon: 'circle-outline',
+    icon: 'minus-circle-outline',
     tone: 'mutedText',
     title: strings.ruleEditor.isFalse,
   },

@@ -114,11 +114,14 @@ export function RuleForm({title}: {title: string}) {
       <View style={[styles.fixed, {paddingHorizontal}]}>
         <EditorNotice />
         {isSentenceFixed && <LiveSentence />}
+        {/* The gap before this view separates what is fixed from what scrolls. */}
+        <View />
       </View>
       <ScrollColumn
         ref={scrollRef}
         maxWidth={MAX_CONTENT_WIDTH}
-        keyboardDismissMode="on-drag">
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}>
         <View ref={contentRef} collapsable={false}>
           <FieldViewsContext value={fieldViews}>
             <LockWhileSaving>
@@ -144,6 +147,7 @@ export function RuleForm({title}: {title: string}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   fixed: {gap: layout.gap, paddingTop: layout.gap},
+  content: {paddingTop: 0},
   stack: {gap: layout.gap},
   columns: {flexDirection: 'row'},
   column: {flex: 1},
