@@ -1,6 +1,7 @@
 import type {SoilRawError} from 'domain/calibration';
 import type {PotMapping, PotTarget} from 'domain/potMapping';
 import type {ThemePreference} from 'domain/preferences';
+import type {SkipReason} from 'domain/setupCopy';
 
 const potTargetNames: Record<PotTarget, string> = {
   none: 'None',
@@ -15,6 +16,9 @@ const potTargetUnits: Partial<Record<PotTarget, string>> = {
   led: ' %',
   servo: '°',
 };
+
+const formatCount = (count: number, noun: string) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const setupStrings = {
   settings: {
@@ -106,7 +110,7 @@ export const setupStrings = {
     notCalibrated: 'Not calibrated yet',
     leave: {
       title: 'Leave without saving?',
-      message: 'Your dry and wet values aren’t on the kit yet.',
+      message: 'The kit doesn’t have these values yet.',
       confirmTitle: 'Leave',
       cancelTitle: 'Stay',
     },
@@ -139,5 +143,79 @@ export const setupStrings = {
     title: 'Copy set-up',
     rowTitle: 'Copy set-up to another kit',
     rowDetail: 'Rules and potentiometer mapping',
+    reading: 'Reading the kit’s set-up…',
+    readFailedTitle: 'The set-up couldn’t be read',
+    readFailed: (reason: string) => `${reason} Nothing was changed.`,
+    emptyTitle: 'Nothing to copy yet',
+    empty: 'Make a rule or map the potentiometer on this kit first.',
+    openRules: 'Go to Rules',
+    from: 'From',
+    to: 'To',
+    nextKit: 'Next kit',
+    nextAddressHint: 'Type the address of the kit to copy to.',
+    contents: 'What is copied',
+    calibrationNote:
+      'Calibration isn’t copied, because every soil sensor is different. A kit’s own rules are never changed.',
+    history: 'Kits so far',
+    kitComplete: 'Done',
+    kitIncomplete: 'Not finished',
+    sameKitTitle: 'That is the kit you’re copying from',
+    sameKit: 'Each kit has its own address. Type the next one’s.',
+    anotherKit: 'Choose another kit',
+    done: 'Done',
+    copy: (count: number) => `Apply ${formatCount(count, 'change')}`,
+    copyRest: 'Copy the rest',
+    startCopies: (count: number) => `Start ${formatCount(count, 'rule')}`,
+    startCopiesDetail: (name: string) =>
+      `Starts only those that are running on ${name}.`,
+    notices: {
+      review:
+        'Nothing is sent until you apply. Copied rules don’t start by themselves.',
+      outdated: 'This kit changed a moment ago. Check the list again.',
+      checkFailed: (reason: string) => `${reason} Nothing more was sent.`,
+      progress: (count: number, total: number) =>
+        `Copying… ${count} of ${total} done.`,
+      partial: (count: number, total: number) =>
+        `${count} of ${formatCount(total, 'change')} made. Nothing is added twice if you try again.`,
+      complete(changeCount: number, skippedCount: number): string {
+        const changes =
+          changeCount > 0
+            ? `${formatCount(changeCount, 'change')} made.`
+            : 'Nothing to add or change.';
+        return skippedCount > 0
+          ? `${changes} ${skippedCount} skipped: see why below.`
+          : changes;
+      },
+    },
+    statuses: {
+      toAdd: 'Will be added',
+      toChange: (previous: string) => `Will be changed. It is now: ${previous}`,
+      added: 'Added',
+      changed: 'Changed',
+      notSent: 'Not sent yet',
+      failed: (reason: string) => `Not confirmed. ${reason}`,
+      missingSensor: (name: string) =>
+        `Skipped: this kit has no ${name} sensor`,
+    },
+    skipReasons: {
+      alreadyPresent: 'Already on this kit',
+      nameClash: 'Skipped: a different rule has this name',
+      ruleLimit: 'Skipped: a kit holds 16 rules at most',
+      unsupported: 'Skipped: this app can’t read the rule',
+      sourceUnreadable: 'Skipped: it couldn’t be read from the first kit',
+      destinationUnreadable: 'Skipped: this kit’s mapping couldn’t be read',
+    } satisfies Record<SkipReason, string>,
+    runStates: {
+      running: 'Running',
+      needsStart: 'Needs Start',
+      disabled: 'Switched off',
+    },
+    leave: {
+      title: 'Stop copying?',
+      message:
+        'What is already copied stays. To go on later, you’ll have to start again from the first kit.',
+      confirmTitle: 'Stop',
+      cancelTitle: 'Stay',
+    },
   },
 } as const;

@@ -1,6 +1,7 @@
 import {SENSOR_KEYS} from 'domain/sensors';
+import {failRoute, hangRoute} from '../../helpers/routeFaults';
 
-async function openRow({connect, tap}, rowName) {
+export async function openRow({connect, tap}, rowName) {
   await connect();
   await tap('tab-settings');
   await tap(`settings-${rowName}-row`);
@@ -22,15 +23,6 @@ async function captureBoth(session, dryRaw, wetRaw) {
   await session.tap('capture-dry-button');
   await showRaw(session, wetRaw);
   await session.tap('capture-wet-button');
-}
-
-function failRoute(kit, failingPath) {
-  kit.intercept(({path}, response) => {
-    if (path === failingPath) {
-      response.writeHead(500).end();
-    }
-    return path === failingPath;
-  });
 }
 
 const omitSensors = (...keys) => SENSOR_KEYS.filter(key => !keys.includes(key));
@@ -101,7 +93,7 @@ export const scenes = [
   {
     name: 'calibration-save-failed',
     async arrange(session) {
-      failRoute(session.kit, '/api/calibration/soil');
+      failRoute(session.kit, 'POST /api/calibration/soil');
       await captureBoth(session, 3120, 1340);
       await session.tap('calibration-save-button');
       await session.waitForText('Your values are still here');
@@ -170,7 +162,7 @@ export const scenes = [
   {
     name: 'pot-mapping-loading',
     async arrange(session) {
-      session.kit.intercept(({path}) => path === '/api/pot-map');
+      hangRoute(session.kit, 'GET /api/pot-map');
       await openRow(session, 'pot-mapping');
     },
   },
@@ -178,7 +170,7 @@ export const scenes = [
     name: 'pot-mapping-unreadable-no-sensor',
     async arrange(session) {
       session.kit.device.configure({sensors: omitSensors('pot')});
-      failRoute(session.kit, '/api/pot-map');
+      failRoute(session.kit, 'GET /api/pot-map');
       await openRow(session, 'pot-mapping');
       await session.waitForText('couldn’t be read');
     },

@@ -38,24 +38,22 @@ function PresentCalibration() {
     ? strings.describeFailure(failure)
     : strings.readings.waiting;
   return (
-    <ListGroup>
-      <ListRow
-        testID="kit-calibration-row"
-        icon="chip"
-        title={strings.calibration.present}
-        subtitle={calibration ? formatCalibration(calibration) : statusText}
-        trailing={
-          failure && (
-            <AppButton
-              testID="calibration-retry-button"
-              variant="plain"
-              title={strings.common.retry}
-              onPress={retryRead}
-            />
-          )
-        }
-      />
-    </ListGroup>
+    <ListRow
+      testID="kit-calibration-row"
+      icon="chip"
+      title={strings.calibration.present}
+      subtitle={calibration ? formatCalibration(calibration) : statusText}
+      trailing={
+        failure && (
+          <AppButton
+            testID="calibration-retry-button"
+            variant="plain"
+            title={strings.common.retry}
+            onPress={retryRead}
+          />
+        )
+      }
+    />
   );
 }
 
@@ -94,6 +92,7 @@ function SaveNotice({
 
 function CalibrationForm() {
   const form = useCalibrationForm();
+  const kitIdentity = useAppSelector(selectKitIdentity);
   const isReachable = useAppSelector(selectIsKitReachable);
   const isTyped = useAppSelector(
     state => selectHasReadings(state) && selectSoilRaw(state) === null,
@@ -123,19 +122,27 @@ function CalibrationForm() {
             text={form.draft[field]}
             error={form.getFieldError(field)}
             isTyped={isTyped}
+            isRejected={form.attempt?.status === 'tooClose'}
             isCurrent={field === currentField}
             onChange={text => form.changeField(field, text)}
           />
         ))}
       </View>
-      <SaveNotice attempt={form.attempt} isSaved={form.isSaved} />
-      <AppButton
-        testID="calibration-save-button"
-        title={strings.common.save}
-        disabled={!isReachable || form.isSaved || currentField !== undefined}
-        isBusy={form.attempt?.status === 'saving'}
-        onPress={form.submitDraft}
-      />
+      <ListGroup>
+        <PresentCalibration key={kitIdentity} />
+        <View style={styles.saveArea}>
+          <SaveNotice attempt={form.attempt} isSaved={form.isSaved} />
+          <AppButton
+            testID="calibration-save-button"
+            title={strings.common.save}
+            disabled={
+              !isReachable || form.isSaved || currentField !== undefined
+            }
+            isBusy={form.attempt?.status === 'saving'}
+            onPress={form.submitDraft}
+          />
+        </View>
+      </ListGroup>
       <LeaveGuard
         isActive={form.hasUnsavedValues}
         {...strings.calibration.leave}
@@ -162,24 +169,17 @@ function NoSensorState() {
 
 export function CalibrationScreen() {
   useLivePolling();
-  const kitIdentity = useAppSelector(selectKitIdentity);
   const hasSensor = useAppSelector(state => selectIsSensorOnKit(state, 'soil'));
   return (
     <KitScreen
       title={strings.calibration.title}
       noKitMessage={strings.calibration.noKit}>
-      {hasSensor ? (
-        <>
-          <CalibrationForm />
-          <PresentCalibration key={kitIdentity} />
-        </>
-      ) : (
-        <NoSensorState />
-      )}
+      {hasSensor ? <CalibrationForm /> : <NoSensorState />}
     </KitScreen>
   );
 }
 
 const styles = StyleSheet.create({
   steps: {flexDirection: 'row', flexWrap: 'wrap', gap: layout.gap},
+  saveArea: {gap: layout.gap, padding: 12},
 });

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {CaptionText, Card, CardHeading, FigureText} from 'components';
 import {useAppTheme} from 'contexts';
 import {computeSoilPercent, type SoilCalibration} from 'domain/calibration';
-import {formatReadingWithUnit, type ReadingValue} from 'domain/readings';
+import {formatReading, getSensorUnit, type ReadingValue} from 'domain/readings';
 import {SENSORS} from 'domain/sensors';
 import {useAppSelector} from 'hooks';
 import {ReadingAge} from 'screens/shared/readingAge';
@@ -25,11 +25,12 @@ type LiveProps = Props & {isStale: boolean; color: string};
 type FigureProps = {
   label: string;
   text: string;
+  unit?: string;
   isStale: boolean;
   testID: string;
 };
 
-function LabeledFigure({label, text, isStale, testID}: FigureProps) {
+function LabeledFigure({label, text, unit, isStale, testID}: FigureProps) {
   return (
     <View accessible style={styles.figure}>
       <FigureText
@@ -38,6 +39,11 @@ function LabeledFigure({label, text, isStale, testID}: FigureProps) {
         maxFontSizeMultiplier={1.5}
         style={styles.number}>
         {text}
+        {unit && (
+          <FigureText
+            tone="mutedText"
+            style={styles.unit}>{` ${unit}`}</FigureText>
+        )}
       </FigureText>
       <CaptionText>{label}</CaptionText>
     </View>
@@ -89,9 +95,8 @@ function LiveValues({
               ? strings.calibration.preview
               : strings.calibration.kitReading
           }
-          text={
-            percent === null ? noValue : formatReadingWithUnit('soil', percent)
-          }
+          text={percent === null ? noValue : formatReading('soil', percent)}
+          unit={getSensorUnit('soil')}
           isStale={isStale}
         />
       </View>
@@ -127,6 +132,7 @@ const styles = StyleSheet.create({
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 22},
   figure: {flexGrow: 1, flexBasis: 110},
   number: {fontSize: 36},
+  unit: {fontSize: 18, fontWeight: '400'},
   barRow: {flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 6},
   track: {flex: 1, height: 10, borderRadius: 5, overflow: 'hidden'},
   bar: {height: 10, borderRadius: 5},

@@ -32,6 +32,8 @@ type Props = {
   isTyped: boolean;
   /** This is the next step to do. */
   isCurrent: boolean;
+  /** The two values are too close. */
+  isRejected: boolean;
   onChange(text: string): void;
 };
 
@@ -39,7 +41,14 @@ function selectFreshSoilRaw(state: RootState): number | null {
   return selectAreReadingsFresh(state) ? selectSoilRaw(state) : null;
 }
 
-function CaptureControl({field, text, error, isCurrent, onChange}: Props) {
+function CaptureControl({
+  field,
+  text,
+  error,
+  isCurrent,
+  isRejected,
+  onChange,
+}: Props) {
   const styles = useStyles();
   const {colors} = useAppTheme();
   const store = useAppStore();
@@ -68,7 +77,7 @@ function CaptureControl({field, text, error, isCurrent, onChange}: Props) {
           style={text ? styles.captured : styles.notCaptured}>
           {text || strings.calibration.notCaptured}
         </FigureText>
-        {text !== '' && !error && (
+        {text !== '' && !error && !isRejected && (
           <Icon name="check-circle" size={20} color={colors.success} />
         )}
       </View>

@@ -13,8 +13,8 @@ import {
 import {sendCommand} from 'store/outputThunks';
 import {toastRequested} from 'store/toastSlice';
 import {strings} from 'strings';
+import {BoardDrawing} from '../boardDrawing';
 import {KitScreen} from '../kitScreen';
-import {BoardDrawing} from './boardDrawing';
 import {SensorList} from './sensorList';
 
 const IDENTIFY_BEEP_DURATION_MS = 600;
@@ -33,7 +33,7 @@ function IdentityCard({name}: {name: string}) {
 
   return (
     <Card style={styles.identity}>
-      <BoardDrawing isOn={isReachable} />
+      <BoardDrawing isOn={isReachable} size={96} />
       <View style={styles.identityTexts}>
         <TitleText testID="device-name" numberOfLines={3} style={styles.name}>
           {name}

@@ -1,13 +1,13 @@
 import Svg, {Circle, Path, Rect} from 'react-native-svg';
 import {useAppTheme} from 'contexts';
-import {drawingColors} from '../drawingColors';
+import {drawingColors} from './drawingColors';
 
 /** An ESP32 development board from above. Its power LED is lit while `isOn`. */
-export function BoardDrawing({isOn}: {isOn: boolean}) {
+export function BoardDrawing({isOn, size}: {isOn: boolean; size: number}) {
   const {accents, colors} = useAppTheme();
   const {board, boardEdge, chip, metal, metalShade, pin} = drawingColors;
   return (
-    <Svg aria-hidden width={96} height={96} viewBox="0 0 96 96">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
       <Rect width={96} height={96} rx={24} fill={colors.tint} />
       <Rect
         x={26}

@@ -1,0 +1,82 @@
+import {StyleSheet} from 'react-native';
+import {CaptionText, Card, ListGroup, ListRow, SectionLabel} from 'components';
+import {useAppTheme} from 'contexts';
+import type {KitSetup} from 'domain/setupCopy';
+import {useAppSelector} from 'hooks';
+import {AddressForm} from 'screens/shared/addressForm/addressForm';
+import {selectKitAddress} from 'store/connectionSlice';
+import {strings} from 'strings';
+import {LeaveGuard} from '../leaveGuard';
+import {createSkippedStatus} from './itemStatus';
+import {KitPair} from './kitPair';
+import {SetupList} from './setupList';
+
+export type VisitedKit = {name: string; address: string; isComplete: boolean};
+
+/** The kits of a class are usually on one subnet, so only the last number is left to type. */
+function getSubnetPrefix(address: string): string {
+  return address.match(/^(\d+\.){3}/)?.[0] ?? '';
+}
+
+function VisitedKitList({kits}: {kits: VisitedKit[]}) {
+  const {colors} = useAppTheme();
+  const {history, kitComplete, kitIncomplete} = strings.copySetup;
+  return (
+    <>
+      <SectionLabel>{history}</SectionLabel>
+      <ListGroup>
+        {kits.map(({name, address, isComplete}) => (
+          <ListRow
+            key={`${address}/${name}`}
+            testID="visited-kit-row"
+            icon={isComplete ? 'check-circle' : 'alert-circle'}
+            iconColor={isComplete ? colors.success : colors.danger}
+            title={name}
+            subtitle={`${isComplete ? kitComplete : kitIncomplete} · ${address}`}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+type Props = {source: KitSetup; visitedKits: VisitedKit[]; onConnected(): void};
+
+export function AddressStep({source, visitedKits, onConnected}: Props) {
+  const isOnSource = useAppSelector(
+    state => selectKitAddress(state) === source.address,
+  );
+  const {skipReasons} = strings.copySetup;
+  const statuses = [
+    ...source.entries.map(({rule}) =>
+      rule ? undefined : createSkippedStatus(skipReasons.unsupported),
+    ),
+    source.mapping
+      ? undefined
+      : createSkippedStatus(skipReasons.sourceUnreadable),
+  ];
+  return (
+    <>
+      <Card>
+        <KitPair source={source} />
+        <AddressForm
+          initialText={getSubnetPrefix(source.address)}
+          initialHint={strings.copySetup.nextAddressHint}
+          onConnected={onConnected}
+        />
+      </Card>
+      {visitedKits.length > 0 && <VisitedKitList kits={visitedKits} />}
+      <SectionLabel>{strings.copySetup.contents}</SectionLabel>
+      <SetupList setup={source} statuses={statuses} />
+      <CaptionText style={styles.note}>
+        {strings.copySetup.calibrationNote}
+      </CaptionText>
+      <LeaveGuard
+        isActive={!isOnSource || visitedKits.length > 0}
+        {...strings.copySetup.leave}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({note: {marginHorizontal: 6}});
