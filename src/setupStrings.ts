@@ -160,14 +160,14 @@ export const setupStrings = {
     kitComplete: 'Done',
     kitIncomplete: 'Not finished',
     sameKitTitle: 'That is the kit you’re copying from',
-    sameKit: 'Each kit has its own address. Type the next one’s.',
+    sameKit: 'Type the address of a different kit.',
     anotherKit: 'Choose another kit',
     done: 'Done',
     copy: (count: number) => `Apply ${formatCount(count, 'change')}`,
     copyRest: 'Copy the rest',
     startCopies: (count: number) => `Start ${formatCount(count, 'rule')}`,
     startCopiesDetail: (name: string) =>
-      `Starts only those that are running on ${name}.`,
+      `Only rules that are running on ${name}.`,
     notices: {
       review:
         'Nothing is sent until you apply. Copied rules don’t start by themselves.',
@@ -189,13 +189,12 @@ export const setupStrings = {
     },
     statuses: {
       toAdd: 'Will be added',
-      toChange: (previous: string) => `Will be changed. It is now: ${previous}`,
+      toChange: (previous: string) => `Will change from “${previous}”`,
       added: 'Added',
       changed: 'Changed',
       notSent: 'Not sent yet',
       failed: (reason: string) => `Not confirmed. ${reason}`,
-      missingSensor: (name: string) =>
-        `Skipped: this kit has no ${name} sensor`,
+      missingSensor: (name: string) => `Skipped: ${name} isn’t on this kit`,
     },
     skipReasons: {
       alreadyPresent: 'Already on this kit',

@@ -1,9 +1,14 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {StatusBar} from 'react-native';
 import {themes} from 'theme';
-import {launchApp, launchConnectedApp, pressByTestId} from '../helpers/app';
+import {launchApp, launchConnectedApp} from '../helpers/app';
 import {startKit} from '../helpers/kit';
-import {captureSoilRaw, listWrites, openSettingsRow} from '../helpers/settings';
+import {
+  captureSoilRaw,
+  listWrites,
+  openSettingsRow,
+  pressWhenEnabled,
+} from '../helpers/settings';
 
 test('check 8, close calibration readings: dry 2000 and wet 1900 are rejected with "Readings too close"', async () => {
   const kit = await startKit();
@@ -11,7 +16,7 @@ test('check 8, close calibration readings: dry 2000 and wet 1900 are rejected wi
   await captureSoilRaw(kit, 'dry', 2000);
   await captureSoilRaw(kit, 'wet', 1900);
 
-  await pressByTestId('calibration-save-button');
+  await pressWhenEnabled('calibration-save-button');
 
   expect(screen.getByText(/^Readings too close; retry/)).toBeVisible();
   expect(listWrites(kit)).toEqual([]);
@@ -22,12 +27,12 @@ describe('check 9, potentiometer lock', () => {
     const kit = await startKit();
     await openSettingsRow(kit, 'pot-mapping');
 
-    await pressByTestId('pot-target-servo-option');
+    await pressWhenEnabled('pot-target-servo-option');
     await waitFor(() =>
       expect(kit.device.potMapping).toEqual({enabled: true, target: 'servo'}),
     );
-    await pressByTestId('back-button');
-    await pressByTestId('tab-dashboard');
+    await pressWhenEnabled('back-button');
+    await pressWhenEnabled('tab-dashboard');
 
     expect(screen.getByTestId('card-servo')).toHaveTextContent(
       /Controlled by potentiometer/,
@@ -53,18 +58,18 @@ describe('check 12, dark theme', () => {
 
   test('choosing Dark switches the open screen, a covered screen and the status bar', async () => {
     await launchConnectedApp(await startKit());
-    await pressByTestId('tab-settings');
+    await pressWhenEnabled('tab-settings');
     expect(screen.getByText('Saved address')).toHaveStyle({
       color: themes.light.colors.text,
     });
 
-    await pressByTestId('theme-dark-option');
+    await pressWhenEnabled('theme-dark-option');
 
     expect(screen.getByText('Saved address')).toHaveStyle(darkText);
     expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
       'light-content',
     );
-    await pressByTestId('tab-dashboard');
+    await pressWhenEnabled('tab-dashboard');
     expect(screen.getByTestId('card-temp')).toHaveStyle({
       backgroundColor: themes.dark.colors.card,
     });
@@ -72,8 +77,8 @@ describe('check 12, dark theme', () => {
 
   test('the app starts dark after a restart, without first applying another theme', async () => {
     const services = await launchApp();
-    await pressByTestId('connect-settings-row');
-    await pressByTestId('theme-dark-option');
+    await pressWhenEnabled('connect-settings-row');
+    await pressWhenEnabled('theme-dark-option');
     await waitFor(() => expect(services.storage.setItem).toHaveBeenCalled());
 
     screen.unmount();

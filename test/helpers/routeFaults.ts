@@ -15,9 +15,16 @@ export function failRoute(kit, route) {
   interceptRoute(kit, route, response => response.writeHead(500).end());
 }
 
-/** Neither applies nor answers the request. */
-export function hangRoute(kit, route) {
-  interceptRoute(kit, route, () => {});
+/** Holds each request until the returned function is called. */
+export function holdRoute(kit, route) {
+  let releaseRequests;
+  const released = new Promise(resolve => (releaseRequests = resolve));
+  interceptRoute(kit, route, async (response, applyRequest) => {
+    await released;
+    const {status, body} = applyRequest();
+    response.writeHead(status).end(JSON.stringify(body));
+  });
+  return releaseRequests;
 }
 
 /** Applies the request and resets the connection in place of the reply. */

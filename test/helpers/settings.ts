@@ -1,11 +1,17 @@
-import {screen, waitFor} from '@testing-library/react-native';
-import {launchConnectedApp, pressByTestId} from './app';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {launchConnectedApp} from './app';
+
+/** A control that needs the kit is disabled while a poll is overdue, which a busy machine can cause. */
+export async function pressWhenEnabled(testID) {
+  await waitFor(() => expect(screen.getByTestId(testID)).toBeEnabled());
+  await act(async () => fireEvent.press(screen.getByTestId(testID)));
+}
 
 /** Launches the app, connects to `kit` and opens a row of Settings, such as 'calibration'. */
 export async function openSettingsRow(kit, rowName) {
   const services = await launchConnectedApp(kit);
-  await pressByTestId('tab-settings');
-  await pressByTestId(`settings-${rowName}-row`);
+  await pressWhenEnabled('tab-settings');
+  await pressWhenEnabled(`settings-${rowName}-row`);
   return services;
 }
 
@@ -23,7 +29,7 @@ export function showSoilRaw(kit, soilRaw) {
 /** `step` is 'dry' or 'wet'. */
 export async function captureSoilRaw(kit, step, soilRaw) {
   await showSoilRaw(kit, soilRaw);
-  await pressByTestId(`capture-${step}-button`);
+  await pressWhenEnabled(`capture-${step}-button`);
 }
 
 export function listWrites(kit) {

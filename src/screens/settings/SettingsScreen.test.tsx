@@ -1,16 +1,15 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {version} from '../../../package.json';
-import {
-  launchApp,
-  launchConnectedApp,
-  pressByTestId,
-} from '../../../test/helpers/app';
+import {launchApp, launchConnectedApp} from '../../../test/helpers/app';
 import {startKit} from '../../../test/helpers/kit';
-import {waitForTextContent} from '../../../test/helpers/settings';
+import {
+  pressWhenEnabled,
+  waitForTextContent,
+} from '../../../test/helpers/settings';
 
 async function openSettingsWithoutKit() {
   await launchApp();
-  await pressByTestId('connect-settings-row');
+  await pressWhenEnabled('connect-settings-row');
 }
 
 test('shows the version of package.json', async () => {
@@ -27,7 +26,7 @@ test.each(['device', 'calibration', 'pot-mapping'])(
       /Connect to a kit first/,
     );
 
-    await pressByTestId(`settings-${rowName}-row`);
+    await pressWhenEnabled(`settings-${rowName}-row`);
 
     expect(screen.getByTestId('no-kit-state')).toBeVisible();
   },
@@ -38,7 +37,7 @@ test('shows the values of the connected kit as subtitles', async () => {
   kit.device.potMapping = {enabled: true, target: 'led'};
   await launchConnectedApp(kit);
 
-  await pressByTestId('tab-settings');
+  await pressWhenEnabled('tab-settings');
 
   await waitForTextContent('settings-pot-mapping-row', /LED brightness/);
   expect(screen.getByTestId('settings-device-row')).toHaveTextContent(
@@ -52,9 +51,9 @@ test('shows the values of the connected kit as subtitles', async () => {
 test('Forget leaves the address field empty after a restart', async () => {
   const kit = await startKit();
   const services = await launchConnectedApp(kit);
-  await pressByTestId('tab-settings');
+  await pressWhenEnabled('tab-settings');
 
-  await pressByTestId('forget-address-button');
+  await pressWhenEnabled('forget-address-button');
   await waitFor(() =>
     expect(services.storage.items.get('appSettings')).not.toContain(
       kit.address,

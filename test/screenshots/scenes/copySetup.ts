@@ -1,7 +1,7 @@
 import {
   failAfterRuleCount,
   failRoute,
-  hangRoute,
+  holdRoute,
 } from '../../helpers/routeFaults';
 import {createRule} from '../../helpers/rules';
 import {openRow} from './settings';
@@ -85,7 +85,7 @@ export const scenes = [
     arrange: session =>
       applyCopy(
         session,
-        kit => hangRoute(kit, 'POST /api/pot-map'),
+        kit => holdRoute(kit, 'POST /api/pot-map'),
         '3 of 4 done',
       ),
   },
@@ -119,7 +119,7 @@ export const scenes = [
   {
     name: 'copy-setup-reading',
     arrange: session =>
-      openDestination(session, kit => hangRoute(kit, 'GET /api/rules')),
+      openDestination(session, kit => holdRoute(kit, 'GET /api/rules')),
   },
   {
     name: 'copy-setup-unreadable',

@@ -1,5 +1,5 @@
 import {SENSOR_KEYS} from 'domain/sensors';
-import {failRoute, hangRoute} from '../../helpers/routeFaults';
+import {failRoute, holdRoute} from '../../helpers/routeFaults';
 
 export async function openRow({connect, tap}, rowName) {
   await connect();
@@ -162,7 +162,7 @@ export const scenes = [
   {
     name: 'pot-mapping-loading',
     async arrange(session) {
-      hangRoute(session.kit, 'GET /api/pot-map');
+      holdRoute(session.kit, 'GET /api/pot-map');
       await openRow(session, 'pot-mapping');
     },
   },

@@ -1,11 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressByTestId} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
 import {dropRouteReply, failRoute} from '../../../../test/helpers/routeFaults';
 import {
   captureSoilRaw,
   listWrites,
   openSettingsRow,
+  pressWhenEnabled,
   showSoilRaw,
   waitForTextContent,
 } from '../../../../test/helpers/settings';
@@ -28,14 +28,14 @@ async function openAndCaptureBoth() {
 async function typeAndSave(dryText, wetText) {
   fireEvent.changeText(screen.getByTestId('dry-raw-input'), dryText);
   fireEvent.changeText(screen.getByTestId('wet-raw-input'), wetText);
-  await pressByTestId('calibration-save-button');
+  await pressWhenEnabled('calibration-save-button');
 }
 
 test('Save replaces the calibration of the kit with the captured values', async () => {
   const kit = await openAndCaptureBoth();
   await waitForTextContent('kit-calibration-row', /Dry 3000 · Wet 1200/);
 
-  await pressByTestId('calibration-save-button');
+  await pressWhenEnabled('calibration-save-button');
 
   await waitForTextContent('kit-calibration-row', /Dry 3200 · Wet 1400/);
   expect(kit.device.calibration).toEqual(CAPTURED);
@@ -70,11 +70,11 @@ test('a stale reading cannot be captured', async () => {
 test('a failed save keeps both values for another attempt', async () => {
   const kit = await openAndCaptureBoth();
   failRoute(kit, 'POST /api/calibration/soil');
-  await pressByTestId('calibration-save-button');
+  await pressWhenEnabled('calibration-save-button');
   await waitForTextContent('calibration-status', /ran into a problem/);
 
   kit.intercept(null);
-  await pressByTestId('calibration-save-button');
+  await pressWhenEnabled('calibration-save-button');
 
   await waitForTextContent('calibration-status', /using these values/);
   expect(kit.device.calibration).toEqual(CAPTURED);
@@ -84,7 +84,7 @@ test('a save whose reply was lost is confirmed by reading the kit', async () => 
   const kit = await openAndCaptureBoth();
   dropRouteReply(kit, 'POST /api/calibration/soil');
 
-  await pressByTestId('calibration-save-button');
+  await pressWhenEnabled('calibration-save-button');
 
   await waitForTextContent('calibration-status', /using these values/);
 });
@@ -93,7 +93,7 @@ test('does not save the values to another kit that took the address', async () =
   const kit = await openAndCaptureBoth();
   kit.device.configure({name: 'Another kit'});
 
-  await pressByTestId('calibration-save-button');
+  await pressWhenEnabled('calibration-save-button');
 
   await screen.findByText(/take both readings again/);
   expect(screen.getByTestId('dry-raw-value')).toHaveTextContent('Not captured');
@@ -130,13 +130,13 @@ describe('on a kit that does not report soilRaw', () => {
 describe('going back', () => {
   async function goBackWithDryValue() {
     await captureSoilRaw(await openCalibration(), 'dry', CAPTURED.dryRaw);
-    await pressByTestId('back-button');
+    await pressWhenEnabled('back-button');
   }
 
   test('keeps an unsaved value after Stay', async () => {
     await goBackWithDryValue();
 
-    await pressByTestId('dialog-cancel-button');
+    await pressWhenEnabled('dialog-cancel-button');
 
     expect(screen.getByTestId('dry-raw-value')).toHaveTextContent('3200');
   });
@@ -144,17 +144,17 @@ describe('going back', () => {
   test('returns to Settings after Leave', async () => {
     await goBackWithDryValue();
 
-    await pressByTestId('dialog-confirm-button');
+    await pressWhenEnabled('dialog-confirm-button');
 
     expect(await screen.findByTestId('settings-device-row')).toBeVisible();
   });
 
   test('asks nothing once the values are saved', async () => {
     await openAndCaptureBoth();
-    await pressByTestId('calibration-save-button');
+    await pressWhenEnabled('calibration-save-button');
     await waitForTextContent('calibration-status', /using these values/);
 
-    await pressByTestId('back-button');
+    await pressWhenEnabled('back-button');
 
     expect(await screen.findByTestId('settings-device-row')).toBeVisible();
   });

@@ -106,7 +106,7 @@ function CalibrationForm() {
         </Banner>
       )}
       <SoilCard
-        previewCalibration={form.previewCalibration}
+        previewCalibration={form.usableCalibration}
         isRawReported={!isTyped}
       />
       {isTyped && (

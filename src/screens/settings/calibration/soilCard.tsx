@@ -15,7 +15,7 @@ import {strings} from 'strings';
 import {clamp} from 'tools';
 
 type Props = {
-  /** The unsaved values, once they are usable. Until then the card shows the kit's own percentage. */
+  /** The captured values, once they are usable. Until then the card shows the kit's own percentage. */
   previewCalibration: SoilCalibration | null;
   isRawReported: boolean;
 };

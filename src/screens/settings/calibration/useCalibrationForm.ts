@@ -79,7 +79,7 @@ export function useCalibrationForm() {
   return {
     draft,
     attempt: isKitReplaced ? null : attempt,
-    previewCalibration: isSaved ? null : usableCalibration,
+    usableCalibration,
     isKitReplaced,
     isSaved,
     hasUnsavedValues: !isSaved && (draft.dryRaw + draft.wetRaw).trim() !== '',

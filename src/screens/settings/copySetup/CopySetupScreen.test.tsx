@@ -1,14 +1,16 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {pressByTestId, submitAddress} from '../../../../test/helpers/app';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {submitAddress} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
 import {
   failAfterRuleCount,
   failRoute,
+  holdRoute,
 } from '../../../../test/helpers/routeFaults';
 import {createRule} from '../../../../test/helpers/rules';
 import {
   listWrites,
   openSettingsRow,
+  pressWhenEnabled,
   waitForTextContent,
 } from '../../../../test/helpers/settings';
 
@@ -29,7 +31,7 @@ async function startKits() {
 
 async function openCopySetup(source) {
   await openSettingsRow(source, 'device');
-  await pressByTestId('device-copy-setup-row');
+  await pressWhenEnabled('device-copy-setup-row');
 }
 
 async function connectNextKit({address}) {
@@ -44,7 +46,7 @@ async function reviewCopy({source, destination}) {
 }
 
 async function applyCopy() {
-  await pressByTestId('copy-apply-button');
+  await pressWhenEnabled('copy-apply-button');
   await screen.findByTestId('next-kit-button');
 }
 
@@ -62,7 +64,7 @@ test('shows what will be added and changed before anything is written', async ()
     'Will be added',
     'Will be added',
     'Will be added',
-    'Will be changed. It is now: LED brightness',
+    'Will change from “LED brightness”',
   ]);
   expect(listWrites(kits.destination)).toEqual([]);
 });
@@ -96,7 +98,7 @@ test('a copy that fails half-way reports each item, and a retry adds only the re
   await reviewCopy({source, destination});
   failAfterRuleCount(destination, 1);
 
-  await pressByTestId('copy-apply-button');
+  await pressWhenEnabled('copy-apply-button');
 
   await waitForTextContent('copy-status', /1 of 4 changes made/);
   expect(listStatuses()).toEqual([
@@ -107,9 +109,6 @@ test('a copy that fails half-way reports each item, and a retry adds only the re
   ]);
 
   destination.intercept(null);
-  await waitFor(() =>
-    expect(screen.getByTestId('copy-apply-button')).toBeEnabled(),
-  );
   await applyCopy();
 
   expect(listRuleNames(destination)).toEqual(RULE_NAMES);
@@ -123,7 +122,7 @@ test('copying to the same kit again writes nothing', async () => {
   await applyCopy();
   const writeCount = listWrites(kits.destination).length;
 
-  await pressByTestId('next-kit-button');
+  await pressWhenEnabled('next-kit-button');
   await connectNextKit(kits.destination);
 
   await waitForTextContent('copy-status', /Nothing to add or change/);
@@ -137,11 +136,11 @@ test('a further kit takes four taps and its address, with the source switched of
   await applyCopy();
   await kits.source.stop();
 
-  await pressByTestId('next-kit-button');
+  await pressWhenEnabled('next-kit-button');
   fireEvent.changeText(screen.getByTestId('address-input'), furtherKit.address);
-  await pressByTestId('connect-button');
-  await pressByTestId('copy-apply-button');
-  await pressByTestId('start-copies-button');
+  await pressWhenEnabled('connect-button');
+  await pressWhenEnabled('copy-apply-button');
+  await pressWhenEnabled('start-copies-button');
 
   await screen.findByText('Added · Running');
   expect(furtherKit.device.rules.map(({state}) => state)).toEqual([
@@ -171,7 +170,7 @@ test('reads the source when the screen opens', async () => {
   await openSettingsRow(source, 'device');
   source.device.rules.push(createRule({name: 'Added elsewhere'}));
 
-  await pressByTestId('device-copy-setup-row');
+  await pressWhenEnabled('device-copy-setup-row');
 
   expect(await screen.findByText('Added elsewhere')).toBeVisible();
 });
@@ -181,9 +180,9 @@ test('asks for a second review if the mapping changed after the first', async ()
   await reviewCopy(kits);
   kits.destination.device.potMapping = {enabled: true, target: 'rgb_r'};
 
-  await pressByTestId('copy-apply-button');
+  await pressWhenEnabled('copy-apply-button');
 
-  await screen.findByText('Will be changed. It is now: RGB red');
+  await screen.findByText('Will change from “RGB red”');
   expect(listWrites(kits.destination)).toEqual([]);
 });
 
@@ -192,7 +191,7 @@ test('writes nothing to another kit that took the address after the review', asy
   await reviewCopy(kits);
   kits.destination.device.configure({name: 'Replacement'});
 
-  await pressByTestId('copy-apply-button');
+  await pressWhenEnabled('copy-apply-button');
 
   await waitForTextContent('kit-pair', /Replacement/);
   expect(listWrites(kits.destination)).toEqual([]);
@@ -232,7 +231,7 @@ test('offers Retry in place of a copy while the rules of the destination cannot 
   expect(screen.queryByTestId('copy-apply-button')).toBeNull();
 
   destination.intercept(null);
-  await pressByTestId('setup-retry-button');
+  await pressWhenEnabled('setup-retry-button');
 
   expect(await screen.findByTestId('copy-apply-button')).toBeEnabled();
 });
@@ -240,15 +239,21 @@ test('offers Retry in place of a copy while the rules of the destination cannot 
 test('an empty set-up leads to Rules', async () => {
   await openCopySetup(await startKit());
 
-  await pressByTestId('open-rules-button');
+  await pressWhenEnabled('open-rules-button');
 
   expect(await screen.findByTestId('tab-rules')).toBeSelected();
 });
 
-test('asks before leaving a copy that is not finished', async () => {
-  await reviewCopy(await startKits());
+test('asks before leaving an unfinished copy, also while the destination loads', async () => {
+  const {source, destination} = await startKits();
+  await openCopySetup(source);
+  const releaseRequests = holdRoute(destination, 'GET /api/rules');
+  await connectNextKit(destination);
+  await screen.findByText('Reading the kit’s set-up…');
 
-  await pressByTestId('back-button');
+  await pressWhenEnabled('back-button');
+  releaseRequests();
+  await screen.findByTestId('copy-status', {includeHiddenElements: true});
 
   expect(screen.getByText('Stop copying?')).toBeVisible();
 });
@@ -257,7 +262,7 @@ test('Done returns to Device, which shows the last kit', async () => {
   await reviewCopy(await startKits());
   await applyCopy();
 
-  await pressByTestId('copy-done-button');
+  await pressWhenEnabled('copy-done-button');
 
   await waitForTextContent('device-name', 'Destination');
 });

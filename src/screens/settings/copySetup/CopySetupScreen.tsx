@@ -10,9 +10,11 @@ import {
 import {isSetupEmpty, type KitSetup} from 'domain/setupCopy';
 import {useAppSelector} from 'hooks';
 import {ReconnectingBanner} from 'screens/shared/connectionStates';
+import {selectKitAddress} from 'store/connectionSlice';
 import {selectKitIdentity} from 'store/kitIdentity';
 import {readKitSetup} from 'store/setupCopyThunks';
 import {strings} from 'strings';
+import {LeaveGuard} from '../leaveGuard';
 import {useKitRead} from '../useKitRead';
 import {AddressStep, type VisitedKit} from './addressStep';
 import {DestinationStep} from './destinationStep';
@@ -21,8 +23,15 @@ import {SetupReadState} from './setupReadState';
 /** Alternates between asking for an address and copying to the kit at that address. */
 function CopySteps({source}: {source: KitSetup}) {
   const kitIdentity = useAppSelector(selectKitIdentity);
+  const isOnSource = useAppSelector(
+    state => selectKitAddress(state) === source.address,
+  );
   const [hasDestination, setHasDestination] = useState(false);
   const [visitedKits, setVisitedKits] = useState<VisitedKit[]>([]);
+  const [isComplete, setIsComplete] = useState(false);
+  const isUnderway = hasDestination
+    ? !isComplete
+    : !isOnSource || visitedKits.length > 0;
 
   function askForNextKit(visitedKit?: VisitedKit) {
     if (visitedKit) {
@@ -35,23 +44,29 @@ function CopySteps({source}: {source: KitSetup}) {
     setHasDestination(false);
   }
 
-  if (!hasDestination) {
-    return (
-      <ScrollColumn>
-        <AddressStep
-          source={source}
-          visitedKits={visitedKits}
-          onConnected={() => setHasDestination(true)}
-        />
-      </ScrollColumn>
-    );
-  }
-  // The key starts a new review, scrolled to the top, for each kit, also for one that takes over the address.
   return (
-    <ScrollColumn key={kitIdentity}>
-      <ReconnectingBanner />
-      <DestinationStep source={source} onNextKit={askForNextKit} />
-    </ScrollColumn>
+    <>
+      {hasDestination ? (
+        // The key starts a new review for each kit, also for one that takes over the address.
+        <ScrollColumn key={kitIdentity}>
+          <ReconnectingBanner />
+          <DestinationStep
+            source={source}
+            onNextKit={askForNextKit}
+            onCompletionChange={setIsComplete}
+          />
+        </ScrollColumn>
+      ) : (
+        <ScrollColumn>
+          <AddressStep
+            source={source}
+            visitedKits={visitedKits}
+            onConnected={() => setHasDestination(true)}
+          />
+        </ScrollColumn>
+      )}
+      <LeaveGuard isActive={isUnderway} {...strings.copySetup.leave} />
+    </>
   );
 }
 

@@ -2,11 +2,8 @@ import {StyleSheet} from 'react-native';
 import {CaptionText, Card, ListGroup, ListRow, SectionLabel} from 'components';
 import {useAppTheme} from 'contexts';
 import type {KitSetup} from 'domain/setupCopy';
-import {useAppSelector} from 'hooks';
 import {AddressForm} from 'screens/shared/addressForm/addressForm';
-import {selectKitAddress} from 'store/connectionSlice';
 import {strings} from 'strings';
-import {LeaveGuard} from '../leaveGuard';
 import {createSkippedStatus} from './itemStatus';
 import {KitPair} from './kitPair';
 import {SetupList} from './setupList';
@@ -43,9 +40,6 @@ function VisitedKitList({kits}: {kits: VisitedKit[]}) {
 type Props = {source: KitSetup; visitedKits: VisitedKit[]; onConnected(): void};
 
 export function AddressStep({source, visitedKits, onConnected}: Props) {
-  const isOnSource = useAppSelector(
-    state => selectKitAddress(state) === source.address,
-  );
   const {skipReasons} = strings.copySetup;
   const statuses = [
     ...source.entries.map(({rule}) =>
@@ -71,10 +65,6 @@ export function AddressStep({source, visitedKits, onConnected}: Props) {
       <CaptionText style={styles.note}>
         {strings.copySetup.calibrationNote}
       </CaptionText>
-      <LeaveGuard
-        isActive={!isOnSource || visitedKits.length > 0}
-        {...strings.copySetup.leave}
-      />
     </>
   );
 }

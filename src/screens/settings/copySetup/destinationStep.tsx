@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppButton, CaptionText, Card, EmptyState} from 'components';
 import {
@@ -14,7 +14,6 @@ import {selectRuleEntries} from 'store/rulesSlice';
 import {readKitSetup, startRules} from 'store/setupCopyThunks';
 import {strings} from 'strings';
 import {layout} from 'theme';
-import {LeaveGuard} from '../leaveGuard';
 import {useKitRead} from '../useKitRead';
 import type {VisitedKit} from './addressStep';
 import {listItemStatuses} from './itemStatus';
@@ -28,6 +27,7 @@ type Props = {
   source: KitSetup;
   /** Returns to the address form. `visitedKit` is absent if nothing was attempted on this kit. */
   onNextKit(visitedKit?: VisitedKit): void;
+  onCompletionChange(isComplete: boolean): void;
 };
 
 function StartCopiesButton({source}: {source: KitSetup}) {
@@ -81,6 +81,7 @@ function CopyReview({
   source,
   destination,
   onNextKit,
+  onCompletionChange,
 }: Props & {destination: KitSetup}) {
   const navigation = useNavigation();
   const isReachable = useAppSelector(selectIsKitReachable);
@@ -94,6 +95,12 @@ function CopyReview({
     address: destination.address,
     isComplete,
   };
+
+  useEffect(() => {
+    onCompletionChange(isComplete);
+    return () => onCompletionChange(false);
+  }, [isComplete, onCompletionChange]);
+
   return (
     <>
       <Card>
@@ -142,22 +149,19 @@ function CopyReview({
         setup={source}
         statuses={listItemStatuses(run, source, kitEntries)}
       />
-      <LeaveGuard isActive={!isComplete} {...strings.copySetup.leave} />
     </>
   );
 }
 
 /** Reads the connected kit, and then reviews and applies the copy to it. */
-export function DestinationStep({source, onNextKit}: Props) {
+export function DestinationStep(props: Props) {
+  const {source, onNextKit} = props;
   const {result, retryRead} = useKitRead(readKitSetup);
   if (!result?.ok) {
     return (
-      <>
-        <SetupReadState failure={result?.failure} onRetry={retryRead}>
-          <AnotherKitButton onPress={onNextKit} />
-        </SetupReadState>
-        <LeaveGuard isActive {...strings.copySetup.leave} />
-      </>
+      <SetupReadState failure={result?.failure} onRetry={retryRead}>
+        <AnotherKitButton onPress={onNextKit} />
+      </SetupReadState>
     );
   }
   if (isSourceKit(source, result.value)) {
@@ -174,13 +178,7 @@ export function DestinationStep({source, onNextKit}: Props) {
       </EmptyState>
     );
   }
-  return (
-    <CopyReview
-      source={source}
-      destination={result.value}
-      onNextKit={onNextKit}
-    />
-  );
+  return <CopyReview {...props} destination={result.value} />;
 }
 
 const styles = StyleSheet.create({

@@ -68,7 +68,9 @@ export function listItemStatuses(
       return {icon: 'alert-circle', tone: 'danger', text};
     }
     if (phase === 'copying' || phase === 'ended') {
-      return {icon: 'clock-outline', tone: 'mutedText', text: statuses.notSent};
+      const text =
+        phase === 'copying' ? strings.readings.waiting : statuses.notSent;
+      return {icon: 'clock-outline', tone: 'mutedText', text};
     }
     return action.type === 'addRule'
       ? {icon: 'plus-circle-outline', tone: 'primary', text: statuses.toAdd}

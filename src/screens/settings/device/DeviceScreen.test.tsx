@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {pressByTestId} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
-import {openSettingsRow} from '../../../../test/helpers/settings';
+import {
+  openSettingsRow,
+  pressWhenEnabled,
+} from '../../../../test/helpers/settings';
 
 test('shows the name, model, firmware, address and response time', async () => {
   const kit = await startKit({
@@ -38,7 +40,7 @@ test('Identify sounds the buzzer and names the kit', async () => {
   const kit = await startKit({name: 'Bench 7'});
   await openSettingsRow(kit, 'device');
 
-  await pressByTestId('identify-button');
+  await pressWhenEnabled('identify-button');
 
   await screen.findByText('Bench 7 is the kit that beeped.');
   expect(kit.device.commands).toEqual([{target: 'buzzer', durationMs: 600}]);
@@ -47,7 +49,7 @@ test('Identify sounds the buzzer and names the kit', async () => {
 test('a refused Identify shows the reason', async () => {
   await openSettingsRow(await startKit({refusesWrites: true}), 'device');
 
-  await pressByTestId('identify-button');
+  await pressWhenEnabled('identify-button');
 
   expect(await screen.findByTestId('toast')).toHaveTextContent(/kit is busy/);
 });
@@ -55,7 +57,7 @@ test('a refused Identify shows the reason', async () => {
 test('Disconnect returns to Connect', async () => {
   await openSettingsRow(await startKit(), 'device');
 
-  await pressByTestId('device-disconnect-row');
+  await pressWhenEnabled('device-disconnect-row');
 
   expect(await screen.findByTestId('address-input')).toBeVisible();
 });

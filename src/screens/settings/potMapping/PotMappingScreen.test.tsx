@@ -1,9 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {pressByTestId} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
 import {failRoute} from '../../../../test/helpers/routeFaults';
 import {
   openSettingsRow,
+  pressWhenEnabled,
   waitForTextContent,
 } from '../../../../test/helpers/settings';
 
@@ -29,7 +29,7 @@ test('the switch disables the mapping and keeps its target', async () => {
   const kit = await startMappedKit();
   await openSettingsRow(kit, 'pot-mapping');
 
-  await pressByTestId('pot-mapping-switch');
+  await pressWhenEnabled('pot-mapping-switch');
 
   await waitFor(() =>
     expect(kit.device.potMapping).toEqual({enabled: false, target: 'servo'}),
