@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {ErrorBoundary} from 'components';
 import {ServicesContext} from 'contexts';
 import {useAppSelector} from 'hooks';
 import {RootNavigator} from 'navigation/RootNavigator';
@@ -23,7 +24,9 @@ function AppContent() {
   }
   return (
     <AppThemeProvider>
-      <RootNavigator />
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
       <ToastHost />
       <ConnectionAnnouncer />
     </AppThemeProvider>

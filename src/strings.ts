@@ -44,6 +44,13 @@ export const strings = {
       'That couldn’t be saved on this phone. Check that it has free space.',
   },
 
+  crash: {
+    title: 'Something went wrong',
+    message:
+      'Kitbench ran into a problem on this screen. Your kit, its rules and your settings are safe.',
+    restart: 'Start again',
+  },
+
   units: {
     degrees: (angle: number) => `${angle}°`,
     milliseconds: (durationMs: number) => `${durationMs} ms`,

@@ -4,6 +4,7 @@ export {AccentBar, Card, CardHeading} from './card';
 export {ChoiceChips, type Choice} from './choiceChips';
 export {ConfirmDialog} from './confirmDialog';
 export {EmptyState, LoadingState} from './emptyState';
+export {ErrorBoundary} from './errorBoundary';
 export {Icon} from './icon';
 export {LabeledSlider} from './labeledSlider';
 export {ListGroup, ListRow, RadioRow} from './listRow';

@@ -19,7 +19,8 @@ export function parseNumberInput(input: string): NumberInputResult {
     return {ok: false, error: 'notANumber'};
   }
   const text = input
-    .normalize('NFKC')
+    // Only full-width forms are folded: NFKC would also turn "5²" into "52".
+    .replace(/[\uff01-\uff5e]/g, character => character.normalize('NFKC'))
     .trim()
     .replace(/^[-\u2010-\u2015\u2212]\s*/, '-');
   if (text === '') {

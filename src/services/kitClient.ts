@@ -47,35 +47,42 @@ export type KitClient = ReturnType<typeof createKitClient>;
 
 /** Creates the client for one connection to `address`. Its methods never reject. */
 export function createKitClient(address: string, transport: HttpTransport) {
+  let lastSentAt = 0;
   let lastReply = {receivedAt: 0, responseTimeMs: 0};
 
   const queue = createRequestQueue(async (request, signal) => {
     const sentAt = Date.now();
     const result = await transport(request, signal);
-    if (result.ok && result.value.status < 300) {
-      lastReply = {receivedAt: Date.now(), responseTimeMs: Date.now() - sentAt};
-    }
+    lastSentAt = sentAt;
     return result;
   });
 
-  async function read<Value>(
-    path: string,
+  async function sendRequest<Value>(
+    {path, ...request}: Omit<HttpRequest, 'url'> & {path: string},
     schema: v.GenericSchema<unknown, Value>,
+    replacementKey?: string,
   ): Promise<RequestResult<Value>> {
     const url = `http://${address}${path}`;
-    const result = await queue.enqueue({method: 'GET', url});
-    return result.ok ? parseReply(result.value, schema) : result;
+    const reply = await queue.enqueue({...request, url}, replacementKey);
+    const result = reply.ok ? parseReply(reply.value, schema) : reply;
+    if (result.ok) {
+      const receivedAt = Date.now();
+      lastReply = {receivedAt, responseTimeMs: receivedAt - lastSentAt};
+    }
+    return result;
   }
 
-  async function write(
+  function read<Value>(path: string, schema: v.GenericSchema<unknown, Value>) {
+    return sendRequest({method: 'GET', path}, schema);
+  }
+
+  function write(
     method: HttpRequest['method'],
     path: string,
     body?: object,
     replacementKey?: string,
-  ): Promise<RequestResult<unknown>> {
-    const url = `http://${address}${path}`;
-    const result = await queue.enqueue({method, url, body}, replacementKey);
-    return result.ok ? parseReply(result.value, v.unknown()) : result;
+  ) {
+    return sendRequest({method, path, body}, v.unknown(), replacementKey);
   }
 
   return {

@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {MAX_POLL_FAILURE_COUNT} from 'config';
 import type {DeviceInfo} from 'domain/kitReplies';
 import type {SensorKey} from 'domain/sensors';
+import {appActivityChanged} from './environmentSlice';
 import {
   kitConnected,
   kitDisconnected,
@@ -73,6 +74,13 @@ export const connectionSlice = createSlice({
       .addCase(kitDisconnected, () => initialState)
       .addCase(kitReplaced, (state, action) => {
         state.device = action.payload;
+        state.staleResources = ['potMapping', 'rules'];
+      })
+      .addCase(appActivityChanged, (state, action) => {
+        // Anything can change while the app is not polling.
+        if (action.payload === 'background') {
+          state.staleResources = [...MIRRORED_RESOURCES];
+        }
       })
       .addCase(pollSucceeded, (state, {payload}) => {
         state.status = 'connected';
@@ -85,6 +93,10 @@ export const connectionSlice = createSlice({
       })
       .addCase(pollFailed, state => {
         state.failureCount += 1;
+        // Even after one failure, the next reply may come from another kit.
+        if (!state.staleResources.includes('device')) {
+          state.staleResources.unshift('device');
+        }
         if (state.failureCount >= MAX_POLL_FAILURE_COUNT) {
           state.status = 'lost';
         }

@@ -6,7 +6,12 @@ import {
   type OutputKey,
   type OutputPayloads,
 } from 'domain/outputs';
-import {kitConnected, kitDisconnected, pollSucceeded} from './events';
+import {
+  kitConnected,
+  kitDisconnected,
+  kitReplaced,
+  pollSucceeded,
+} from './events';
 
 export type Command = {id: string; action: Action};
 
@@ -53,6 +58,9 @@ export const outputsSlice = createSlice({
             state.confirmed[key] = reported;
           }
         }
+      })
+      .addCase(kitReplaced, state => {
+        state.confirmed = {};
       })
       .addMatcher(isAnyOf(kitConnected, kitDisconnected), () => initialState);
   },

@@ -38,10 +38,12 @@ export function startPoller(
     overdueTimer = setTimeout(
       () => {
         const {receivedAt} = client.getLastReply();
-        if (receivedAt > since && isPolling) {
+        if (receivedAt <= since) {
+          dispatch(pollBecameOverdue());
+        } else if (isPolling) {
           startOverdueTimer(receivedAt);
         } else {
-          dispatch(pollBecameOverdue());
+          overdueTimer = undefined;
         }
       },
       since + POLL_OVERDUE_MS - Date.now(),

@@ -16,18 +16,17 @@ import {LcdPreview} from './lcdPreview';
 
 type LcdText = OutputPayloads['lcd'];
 
-// These keyboards type a straight apostrophe and do not compose words. `maxLength` is
-// omitted because it counts UTF-16 units.
-const ASCII_KEYBOARD_PROPS = {
-  keyboardType: Platform.select({
-    ios: 'ascii-capable',
-    android: 'visible-password',
-  }),
-  autoCorrect: false,
-  autoComplete: 'off',
-  spellCheck: false,
-  smartInsertDelete: false,
-} satisfies TextInputProps;
+/** These keyboards type a straight apostrophe and do not compose words. `maxLength` is omitted because it counts UTF-16 units. */
+function getAsciiKeyboardProps() {
+  return {
+    keyboardType:
+      Platform.OS === 'android' ? 'visible-password' : 'ascii-capable',
+    autoCorrect: false,
+    autoComplete: 'off',
+    spellCheck: false,
+    smartInsertDelete: false,
+  } satisfies TextInputProps;
+}
 
 type Props = OutputInputProps<LcdText> & {
   value: LcdText;
@@ -63,7 +62,7 @@ export function LcdInput({
 
   function getLineProps(line: keyof LcdText) {
     return {
-      ...ASCII_KEYBOARD_PROPS,
+      ...getAsciiKeyboardProps(),
       testID: `${testIDPrefix}-${line}-input`,
       label: strings.controls.lcdLines[line],
       placeholder: strings.controls.lcdLines[line],

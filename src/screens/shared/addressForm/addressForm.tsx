@@ -92,10 +92,7 @@ export function AddressForm({initialText, initialHint, onConnected}: Props) {
         placeholder={strings.connect.addressPlaceholder}
         value={text}
         error={error ? strings.connect.addressErrors[error] : undefined}
-        keyboardType={Platform.select({
-          ios: 'numbers-and-punctuation',
-          default: 'url',
-        })}
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'url'}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
