@@ -3,12 +3,11 @@ import {act, cleanup} from '@testing-library/react-native';
 /** Runs every test of the enclosing file or `describe` block on fake timers. */
 export function installFakeTimers() {
   beforeEach(() => {
-    jest.useFakeTimers();
+    // React's scheduler and Node's streams keep references to these, and stop for good on a fake one.
+    jest.useFakeTimers({doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask', 'performance', 'hrtime']});
   });
-  afterEach(async () => {
+  afterEach(() => {
     cleanup();
-    // React's scheduler stops for good if its pending task is discarded.
-    await jest.runOnlyPendingTimersAsync();
     jest.clearAllTimers();
     jest.useRealTimers();
   });
