@@ -6,9 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@rneui',
   '@shopify/flash-list',
   '@reduxjs',
-  'd3-',
   'immer',
-  'internmap',
   'react-redux',
   'standard-navigation',
 ];

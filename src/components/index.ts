@@ -1,3 +1,4 @@
+export {AnnouncedCaption} from './announcedCaption';
 export {AppButton, IconButton} from './buttons';
 export {Banner} from './banner';
 export {AccentBar, Card, CardHeading} from './card';

@@ -1,9 +1,18 @@
 import Slider from '@react-native-community/slider';
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type AccessibilityActionEvent,
+} from 'react-native';
 import {useAppTheme} from 'contexts';
 import {layout} from 'theme';
+import {clamp} from 'tools';
 import {CaptionText, CardTitle} from './typography';
+
+/** How far one screen reader swipe moves the value. */
+const MIN_ACCESSIBILITY_STEP = 15;
 
 type Props = {
   /** The name for screen readers. */
@@ -57,6 +66,14 @@ export function LabeledSlider({
     onRelease?.();
   }
 
+  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const distance = Math.max(step, MIN_ACCESSIBILITY_STEP);
+    if (!disabled) {
+      onChange(clamp(value + direction * distance, min, max));
+    }
+  }
+
   return (
     <View style={styles.row}>
       {caption && (
@@ -64,29 +81,39 @@ export function LabeledSlider({
           {caption}
         </CaptionText>
       )}
-      <Slider
-        testID={testID}
+      {/* Accessibility props do not reach the native slider, so this view takes its role. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={valueText}
         aria-disabled={disabled}
-        style={styles.slider}
-        value={dragValue ?? value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        tapToSeek
-        disabled={disabled}
-        thumbSize={24}
-        thumbTintColor={activeColor}
-        minimumTrackTintColor={activeColor}
-        maximumTrackTintColor={colors.border}
-        onSlidingStart={setDragValue}
-        onValueChange={handleValueChange}
-        onSlidingComplete={handleRelease}
-      />
+        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={styles.track}>
+        <Slider
+          testID={testID}
+          accessibilityRole="none"
+          importantForAccessibility="no"
+          style={styles.slider}
+          value={dragValue ?? value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          tapToSeek
+          disabled={disabled}
+          thumbSize={24}
+          thumbTintColor={activeColor}
+          minimumTrackTintColor={activeColor}
+          maximumTrackTintColor={colors.border}
+          onSlidingStart={setDragValue}
+          onValueChange={handleValueChange}
+          onSlidingComplete={handleRelease}
+        />
+      </View>
       <CardTitle
         aria-hidden
         tone={disabled ? 'mutedText' : 'text'}
@@ -99,6 +126,7 @@ export function LabeledSlider({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  slider: {flex: 1, height: layout.minTouchSize},
+  track: {flex: 1},
+  slider: {height: layout.minTouchSize},
   value: {textAlign: 'right', fontVariant: ['tabular-nums']},
 });

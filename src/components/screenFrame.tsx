@@ -1,4 +1,5 @@
-import type {ReactNode, Ref} from 'react';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, type ReactNode, type Ref} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -26,10 +27,11 @@ export function ScreenFrame({children}: {children: ReactNode}) {
 export function useColumnStyle(maxWidth: number = layout.maxColumnWidth) {
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const sideInset = Math.max(insets.left, insets.right) + layout.gap;
   return {
     paddingTop: layout.gap,
-    paddingBottom: layout.gap + insets.bottom,
+    paddingBottom: layout.gap + (isAboveTabBar ? 0 : insets.bottom),
     paddingHorizontal: Math.max(sideInset, (width - maxWidth) / 2),
   };
 }

@@ -1,6 +1,6 @@
 import {BottomSheet} from '@rneui/themed';
-import type {ReactNode} from 'react';
-import {Easing, useWindowDimensions, View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {Easing, Keyboard, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, useTransitionDuration} from 'contexts';
 import {strings} from 'strings';
@@ -16,12 +16,13 @@ type Props = {
   onClose(): void;
 };
 
-/** A bottom sheet, open while mounted. */
+/** A bottom sheet, open while mounted. It does not avoid the keyboard, so it holds no text field. */
 export function Sheet({title, children, onClose}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const durationMs = useTransitionDuration();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <BottomSheet
       isVisible

@@ -10,6 +10,7 @@ import {
 import {createThemedStyles} from 'contexts';
 import type {IconName} from 'domain/cards';
 import {layout} from 'theme';
+import {AnnouncedCaption} from './announcedCaption';
 import {Icon} from './icon';
 import {CaptionText, CardTitle} from './typography';
 
@@ -65,9 +66,7 @@ export function TextField({
         }}
       />
       {error !== undefined && (
-        <CaptionText role="alert" tone="danger">
-          {error}
-        </CaptionText>
+        <AnnouncedCaption tone="danger">{error}</AnnouncedCaption>
       )}
     </View>
   );

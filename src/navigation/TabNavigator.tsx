@@ -2,16 +2,11 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type {ReactNode} from 'react';
-import {
-  SafeAreaInsetsContext,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
 import {Icon} from 'components';
 import {useAppTheme} from 'contexts';
 import type {IconName} from 'domain/cards';
 import {strings} from 'strings';
-import {FocusedStoreProvider} from './focusedStoreProvider';
+import {renderFocusedLayout} from './focusedStoreProvider';
 import type {TabParamList} from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -27,25 +22,11 @@ function createTabOptions(
   };
 }
 
-function TabLayout({children}: {children: ReactNode}) {
-  const insets = useSafeAreaInsets();
-  // The tab bar already covers the bottom inset.
-  return (
-    <SafeAreaInsetsContext value={{...insets, bottom: 0}}>
-      <FocusedStoreProvider>{children}</FocusedStoreProvider>
-    </SafeAreaInsetsContext>
-  );
-}
-
-function renderTabLayout({children}: {children: ReactNode}) {
-  return <TabLayout>{children}</TabLayout>;
-}
-
 export function TabNavigator() {
   const {colors} = useAppTheme();
   return (
     <Tab.Navigator
-      screenLayout={renderTabLayout}
+      screenLayout={renderFocusedLayout}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.mutedText,

@@ -5,7 +5,7 @@ import {useAppStore} from 'hooks';
 import type {AppStore} from 'store/appStore';
 
 /** Withholds store updates from a covered screen, which then catches up in one render when it regains focus. */
-export function FocusedStoreProvider({children}: {children: ReactNode}) {
+function FocusedStoreProvider({children}: {children: ReactNode}) {
   const store = useAppStore();
   const navigation = useNavigation();
   const focusedStore = useMemo(

@@ -33,6 +33,8 @@ export const sendHttpRequest: HttpTransport = async (request, signal) => {
       url: request.url,
       data: request.body,
       signal: controller.signal,
+      // Android pauses JavaScript timers in the background, where only this native timeout applies.
+      timeout: REQUEST_TIMEOUT_MS + 500,
       // Both platforms otherwise cache GET replies and keep cookies on disk.
       headers: {'Cache-Control': 'no-store'},
       withCredentials: false,

@@ -4,7 +4,16 @@ import {act, cleanup} from '@testing-library/react-native';
 export function installFakeTimers() {
   beforeEach(() => {
     // React's scheduler and Node's streams keep references to these, and stop for good on a fake one.
-    jest.useFakeTimers({doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask', 'performance', 'hrtime']});
+    jest.useFakeTimers({
+      doNotFake: [
+        'setImmediate',
+        'clearImmediate',
+        'nextTick',
+        'queueMicrotask',
+        'performance',
+        'hrtime',
+      ],
+    });
   });
   afterEach(() => {
     cleanup();

@@ -9,8 +9,8 @@ import {
 import {LCD_COLUMN_COUNT, sanitizeLcdLine} from 'domain/lcd';
 import type {OutputPayloads} from 'domain/outputs';
 import {strings} from 'strings';
+import {AnnouncedCaption} from '../announcedCaption';
 import {TextField} from '../textField';
-import {CaptionText} from '../typography';
 import type {OutputInputProps} from './inputProps';
 import {LcdPreview} from './lcdPreview';
 
@@ -89,9 +89,9 @@ export function LcdInput({
         onSubmitEditing={onSubmit}
       />
       {hasPlaceholder && replacedCharacters.length > 0 && (
-        <CaptionText role="alert" tone="warning">
+        <AnnouncedCaption tone="warning">
           {strings.controls.lcdReplaced(replacedCharacters)}
-        </CaptionText>
+        </AnnouncedCaption>
       )}
     </View>
   );

@@ -79,6 +79,16 @@ describe('a control', () => {
     await waitForCommands(kit, [{target: 'rgb', r: 255, g: 96, b: 30}]);
   });
 
+  test('a screen reader adjusts a slider', async () => {
+    const kit = await launchDashboard();
+
+    fireEvent(screen.getByLabelText('Servo angle'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+
+    await waitForCommands(kit, [{target: 'servo', angle: 15}]);
+  });
+
   test('the buzzer beeps for the chosen duration', async () => {
     const kit = await launchDashboard();
     dragSlider('buzzer-slider', [750]);

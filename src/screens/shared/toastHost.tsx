@@ -7,7 +7,8 @@ import {createThemedStyles, useAppTheme, useTransitionDuration} from 'contexts';
 import {useAppSelector} from 'hooks';
 import {selectLatestToast} from 'store/toastSlice';
 
-const TAB_BAR_CLEARANCE = 62;
+// At the bottom of the screen, Android's keyboard would cover the toast.
+const HEADER_CLEARANCE = 62;
 
 function ToastBody({text, isError}: {text?: string; isError: boolean}) {
   const styles = useStyles();
@@ -46,8 +47,8 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      position="top"
+      topOffset={insets.top + HEADER_CLEARANCE}
       animationConfig={{type: 'timing', duration}}
     />
   );

@@ -27,7 +27,6 @@ export function useConnectionAttempt(onConnected: () => void) {
   const activity = useAppSelector(selectAppActivity);
   const [attempt, setAttempt] = useState<ConnectionAttempt | null>(null);
   const latestAddress = useRef<KitAddress | null>(null);
-  const canRetry = useRef(false);
 
   async function sendAttempt(address: KitAddress) {
     latestAddress.current = address;
@@ -55,19 +54,18 @@ export function useConnectionAttempt(onConnected: () => void) {
 
   // The first request fails while iOS shows its permission prompt, or until the user
   // grants access in Settings. Either way the app then becomes active again.
-  const retryOnce = useEffectEvent(() => {
+  const retryAttempt = useEffectEvent(() => {
     const mayBenefit =
       attempt?.status === 'failed'
         ? attempt.mayLackPermission
         : Platform.OS === 'ios';
-    if (attempt && mayBenefit && canRetry.current) {
-      canRetry.current = false;
+    if (attempt && mayBenefit) {
       sendAttempt({...attempt.address});
     }
   });
   useEffect(() => {
     if (activity === 'active') {
-      retryOnce();
+      retryAttempt();
     }
   }, [activity]);
 
@@ -75,7 +73,6 @@ export function useConnectionAttempt(onConnected: () => void) {
     attempt,
     startAttempt(address: KitAddress) {
       Keyboard.dismiss();
-      canRetry.current = true;
       sendAttempt(address);
     },
     clearFailure() {
