@@ -67,10 +67,10 @@ export const guideStrings = {
     start: 'Start test',
     restart: 'Test again',
     stop: 'Stop test',
-    intro: (restPrompt: string) =>
-      `${restPrompt} The test tells you when to act.`,
+    restStep: (prompt: string) => `${prompt} Then start the test.`,
+    actionStep: (prompt: string) => `Wait for “Go!”. ${prompt}`,
     measuringBaseline: 'Wait a moment. Measuring the resting value…',
-    now: (action: string) => `Now: ${action}`,
+    awaitingResponse: 'Go! Do step 2 now.',
     responded: (baseline: string, response: string) =>
       `It responds! It went from ${baseline} to ${response}.`,
     reversed: (baseline: string, response: string) =>

@@ -45,7 +45,12 @@ export const relay: Guide = {
       ],
     },
     connections: [
-      {from: 'module.GND', to: 'board.GND', color: 'black'},
+      {
+        from: 'module.GND',
+        to: 'board.GND',
+        color: 'black',
+        tip: 'Go on only with a high-level trigger module. If it has an H/L jumper, set it to H.',
+      },
       {
         from: 'module.VCC',
         to: 'board.VIN',
@@ -57,7 +62,6 @@ export const relay: Guide = {
         to: 'board.D23',
         color: 'blue',
         waypoints: [[168, 156]],
-        tip: 'The module must be a high-level trigger type. If it has an H/L jumper, set it to H.',
       },
     ],
   },

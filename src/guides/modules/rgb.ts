@@ -56,7 +56,7 @@ export const rgb: Guide = {
         {
           name: 'Green',
           signal: 'input',
-          purpose: 'On its other side',
+          purpose: 'On the long leg’s other side',
           phrase: 'the green leg',
         },
         {

@@ -124,12 +124,11 @@ export function layOutDiagram(wiring: Wiring) {
   return {board, module, supportParts, terminals, wires};
 }
 
-/** Returns the point halfway between the two ends of a step's wire. */
-export function findWireCenter(wiring: Wiring, stepIndex: number): Point {
-  const points = layOutDiagram(wiring).wires[stepIndex]?.points ?? [];
-  const [start, end] = [points[0], points[points.length - 1]];
-  if (!start || !end) {
+/** Returns the point that a step's wire leads to. */
+export function findWireEnd(wiring: Wiring, stepIndex: number): Point {
+  const end = layOutDiagram(wiring).wires[stepIndex]?.points.slice(-1)[0];
+  if (!end) {
     throw new Error(`The wiring has no step at index ${stepIndex}`);
   }
-  return [(start[0] + end[0]) / 2, (start[1] + end[1]) / 2];
+  return end;
 }

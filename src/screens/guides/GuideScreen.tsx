@@ -81,9 +81,9 @@ function GuideContent({guideId}: {guideId: GuideId}) {
             )}
             <ExtraPartsCard wiring={guide.wiring} />
             <WiringCard guideId={guideId} />
-            <PinTableCard wiring={guide.wiring} />
           </View>
           <View style={columnStyle}>
+            <PinTableCard wiring={guide.wiring} />
             <SafetyCard notes={guide.safetyNotes} />
             <TestCard guideId={guideId} onShowChecks={showChecks} />
             <ListGroup>

@@ -12,13 +12,13 @@ import {
   MIN_ZOOM,
   multiplyZoom,
 } from 'guides/viewport';
-import {findWireCenter} from 'guides/wiring/diagramLayout';
+import {findWireEnd} from 'guides/wiring/diagramLayout';
 import {strings} from 'strings';
 import {layout} from 'theme';
 import {StepControls} from './diagram/stepControls';
 import {ZoomableDiagram} from './diagram/zoomableDiagram';
 
-const BUTTON_ZOOM_FACTOR = 1.6;
+const BUTTON_ZOOM_FACTOR = 2;
 
 type Props = StaticScreenProps<{guideId: GuideId; stepIndex: number | null}>;
 
@@ -37,7 +37,7 @@ export function WiringDiagramScreen({route}: Props) {
     setViewport(({zoom}) =>
       nextIndex === null
         ? FITTED_VIEWPORT
-        : {zoom, center: findWireCenter(wiring, nextIndex)},
+        : {zoom, center: findWireEnd(wiring, nextIndex)},
     );
   }
 

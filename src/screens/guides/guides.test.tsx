@@ -43,7 +43,7 @@ async function openGuideWithKit(guideId, settings) {
 async function runLightTest(restValue, responseValue) {
   const kit = await openGuideWithKit('ldr', {readings: {light: restValue}});
   await pressByTestId('start-test-button');
-  await screen.findByText(/Now: Cover the sensor/);
+  await screen.findByText('Go! Do step 2 now.');
   kit.device.configure({readings: {light: responseValue}});
   await screen.findByText('Test again');
 }
@@ -136,6 +136,15 @@ describe('Test it', () => {
     expect(await screen.findByText('Darker reads higher')).toBeOnTheScreen();
   });
 
+  test('losing the kit stops a running test', async () => {
+    const kit = await openGuideWithKit('ldr', {readings: {light: 72}});
+    await pressByTestId('start-test-button');
+
+    await kit.stop();
+
+    expect(await screen.findByTestId('start-test-button')).toBeDisabled();
+  });
+
   test('a sensor that the kit lacks cannot be tested', async () => {
     await openGuideWithKit('mq2', {sensors: ['temp']});
 
@@ -173,4 +182,30 @@ test('an output’s related card opens the Dashboard', async () => {
   await pressByTestId('related-card-row-relay');
 
   expect(await screen.findByTestId('card-relay')).toBeOnTheScreen();
+});
+
+test('the starter project opens in the rule editor', async () => {
+  await openGuideWithKit('ldr');
+
+  await pressByTestId('guide-project-row');
+
+  expect(await screen.findByTestId('rule-name-input')).toHaveDisplayValue(
+    'Night light',
+  );
+});
+
+test('the pin map of the board opens a module’s guide', async () => {
+  await openGuideWithoutKit('esp32');
+
+  await pressByTestId('pin-map-row-rgb');
+
+  expect(await screen.findByText('Common-anode colour LED')).toBeOnTheScreen();
+});
+
+test('further reading opens in the in-app browser', async () => {
+  await openGuideWithoutKit('led');
+
+  await pressByTestId('further-reading-row');
+
+  expect(await screen.findByText(/microsoft\.github\.io/)).toBeOnTheScreen();
 });

@@ -18,6 +18,7 @@ import {strings} from 'strings';
 import {PART_COLORS} from './diagram/diagramColors';
 import {InlinePartShape} from './diagram/inlinePartShape';
 import {PartTile} from './partTile';
+import {ProseText} from './prose';
 import {SectionCard} from './sectionCard';
 
 const PICTURE_SIZE = {width: 60, height: 40};
@@ -33,9 +34,7 @@ export function AppearanceCard({guideId}: {guideId: GuideId}) {
           color={cardId ? accents[CARDS[cardId].accent] : colors.primary}
         />
         <TitleText>{guide.partName}</TitleText>
-        <BodyText tone="mutedText" style={styles.prose}>
-          {guide.appearance}
-        </BodyText>
+        <ProseText tone="mutedText">{guide.appearance}</ProseText>
       </View>
       <PartTile guide={guide} width={116} />
     </Card>
@@ -60,9 +59,7 @@ export function ExtraPartsCard({wiring}: {wiring: Wiring}) {
   return (
     <SectionCard testID="extra-parts-card" title={strings.guide.extraParts}>
       {parts.length === 0 && (
-        <BodyText tone="mutedText" style={styles.prose}>
-          {strings.guide.noExtraParts}
-        </BodyText>
+        <ProseText tone="mutedText">{strings.guide.noExtraParts}</ProseText>
       )}
       {parts.map(({name, detail, picture}) => (
         <View key={name} accessible style={styles.extraPart}>
@@ -84,7 +81,7 @@ export function SafetyCard({notes}: {notes: readonly string[]}) {
       {notes.map(note => (
         <View key={note} style={styles.note}>
           <Icon name="shield-alert-outline" size={20} color={accents.amber} />
-          <BodyText style={[styles.prose, styles.rowText]}>{note}</BodyText>
+          <ProseText style={styles.rowText}>{note}</ProseText>
         </View>
       ))}
     </SectionCard>
@@ -95,9 +92,7 @@ export function HowItWorksCard({text}: {text: string}) {
   return (
     <SectionCard title={strings.guide.howItWorks}>
       {text.split('\n\n').map(paragraph => (
-        <BodyText key={paragraph} style={styles.prose}>
-          {paragraph}
-        </BodyText>
+        <ProseText key={paragraph}>{paragraph}</ProseText>
       ))}
     </SectionCard>
   );
@@ -106,7 +101,6 @@ export function HowItWorksCard({text}: {text: string}) {
 const styles = StyleSheet.create({
   appearance: {flexDirection: 'row', alignItems: 'center'},
   appearanceTexts: {flex: 1, gap: 5},
-  prose: {fontSize: 15, lineHeight: 21},
   extraPart: {flexDirection: 'row', alignItems: 'center', gap: 12},
   note: {flexDirection: 'row', gap: 10},
   rowText: {flex: 1},

@@ -7,7 +7,9 @@ const GUIDE_IDS = [
 async function openGuide({tap, getByTestId}, guideId) {
   await getByTestId('guide-search-input').fill(guideId);
   await tap(`guide-row-${guideId}`);
-  await getByTestId('wiring-card').click({trial: true});
+  await getByTestId('wiring-card').waitFor();
+  // A trial click waits for the end of the transition.
+  await getByTestId('back-button').click({trial: true});
 }
 
 async function openGuideOffline(session, guideId) {
@@ -28,7 +30,7 @@ async function openTestCard(session, guideId, readings = {}) {
 async function startLightTest(session) {
   await openTestCard(session, 'ldr', {light: 72});
   await session.tap('start-test-button');
-  await session.waitForText('Now: ');
+  await session.waitForText('Go! Do step 2');
 }
 
 async function openGuideWithoutReading({kit, connect, waitForText, tap}) {

@@ -4,6 +4,7 @@ import {createThemedStyles, useAppTheme} from 'contexts';
 import {listWiringSteps} from 'guides/wiring/wiringText';
 import {strings} from 'strings';
 import {layout} from 'theme';
+import {ProseText} from '../prose';
 import type {DiagramProps} from './wiringDiagram';
 
 type Props = DiagramProps & {onChange(stepIndex: number | null): void};
@@ -60,12 +61,12 @@ export function StepControls({wiring, stepIndex, onChange}: Props) {
           />
         </View>
       </View>
-      <BodyText
+      <ProseText
         testID="step-sentence"
         tone={step ? 'text' : 'mutedText'}
         style={[styles.text, styles.sentence]}>
         {step?.sentence ?? strings.wiring.overview}
-      </BodyText>
+      </ProseText>
     </View>
   );
 }
@@ -81,5 +82,5 @@ const useStyles = createThemedStyles(({colors}) => ({
   titles: {flex: 1},
   text: {textAlign: 'center'},
   title: {fontWeight: '700'},
-  sentence: {minHeight: 63, fontSize: 15, lineHeight: 21},
+  sentence: {minHeight: 63},
 }));

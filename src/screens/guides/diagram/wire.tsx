@@ -8,7 +8,7 @@ import {InlinePartShape} from './inlinePartShape';
 const EMPHASIS_STYLES = {
   normal: {opacity: 1, width: 3.2},
   current: {opacity: 1, width: 4.4},
-  completed: {opacity: 0.55, width: 3.2},
+  completed: {opacity: 0.65, width: 3.2},
   upcoming: {opacity: 0.13, width: 3.2},
 } as const;
 

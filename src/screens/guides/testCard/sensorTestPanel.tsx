@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {AppButton, Banner, BodyText, CaptionText, FigureText} from 'components';
+import {AppButton, Banner, CaptionText, FigureText} from 'components';
 import {
   formatReading,
   formatReadingWithUnit,
@@ -18,6 +18,7 @@ import {selectReading} from 'store/readingsSlice';
 import {selectSensorStatus} from 'store/sensorStatus';
 import {strings} from 'strings';
 import {layout} from 'theme';
+import {NumberedItem, ProseText} from '../prose';
 import {useSensorTest} from './useSensorTest';
 
 const FAILURE_STYLE = {tone: 'warning', icon: 'alert-outline'} as const;
@@ -32,21 +33,16 @@ const PHASE_STYLES = {
   noResponse: FAILURE_STYLE,
 } as const;
 
-function describeResult(test: SensorTest, result: SensorTestResult): string {
-  switch (result.phase) {
-    case 'measuringBaseline':
-      return strings.guideTest.measuringBaseline;
-    case 'awaitingResponse':
-      return strings.guideTest.now(test.actionPrompt);
-    case 'responded':
-    case 'reversed':
-      return strings.guideTest[result.phase](
-        formatReadingWithUnit(test.sensorKey, result.baseline),
-        formatReadingWithUnit(test.sensorKey, result.response),
-      );
-    default:
-      return strings.guideTest[result.phase];
-  }
+function describeResult(
+  sensorKey: SensorKey,
+  result: SensorTestResult,
+): string {
+  return 'response' in result
+    ? strings.guideTest[result.phase](
+        formatReadingWithUnit(sensorKey, result.baseline),
+        formatReadingWithUnit(sensorKey, result.response),
+      )
+    : strings.guideTest[result.phase];
 }
 
 function LiveReading({sensorKey}: {sensorKey: SensorKey}) {
@@ -84,7 +80,7 @@ export function SensorTestPanel({test, onShowChecks}: Props) {
     selectSensorStatus(state, test.sensorKey),
   );
   const isReachable = useAppSelector(selectIsKitReachable);
-  const message = result && describeResult(test, result);
+  const message = result && describeResult(test.sensorKey, result);
   const isRunning = result !== undefined && !isTestFinished(result);
   const checkAction = {
     testID: 'test-checks-button',
@@ -107,9 +103,12 @@ export function SensorTestPanel({test, onShowChecks}: Props) {
   }
   return (
     <>
-      <BodyText style={styles.prompt}>
-        {strings.guideTest.intro(test.restPrompt)}
-      </BodyText>
+      <NumberedItem number={1}>
+        <ProseText>{strings.guideTest.restStep(test.restPrompt)}</ProseText>
+      </NumberedItem>
+      <NumberedItem number={2}>
+        <ProseText>{strings.guideTest.actionStep(test.actionPrompt)}</ProseText>
+      </NumberedItem>
       <View style={styles.row}>
         <LiveReading sensorKey={test.sensorKey} />
         {isRunning ? (
@@ -152,7 +151,6 @@ export function SensorTestPanel({test, onShowChecks}: Props) {
 }
 
 const styles = StyleSheet.create({
-  prompt: {fontSize: 15, lineHeight: 21},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
