@@ -139,7 +139,7 @@ export const detailStrings = {
         hour: '2-digit',
         minute: '2-digit',
       });
-      return `Checked ${day}\nat ${time}`;
+      return `Checked at ${time}\n${day}`;
     },
     notes: 'Release notes',
     noNotes: 'This release has no notes.',

@@ -11,6 +11,7 @@ test('check 10, dashboard layout: Gas stays hidden and Distance stays first afte
 
   await pressByTestId('layout-gas-switch');
   runMoveAction('distance', 'moveToTop');
+  await screen.findByLabelText('Distance, position 1 of 16');
   screen.unmount();
   await launchConnectedApp(kit, services);
 

@@ -3,6 +3,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {GUIDES} from 'guides/catalog';
 import {launchConnectedApp, pressByTestId} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
 import {createRule} from '../../../../test/helpers/rules';
@@ -169,6 +170,37 @@ describe('thresholds', () => {
     );
     expect(screen.getByTestId('threshold-list')).toHaveTextContent(
       /Fan.+above 26 °C.+Lamp.+at least 25\.9 °C/,
+    );
+  });
+});
+
+describe('links', () => {
+  test('the guide row opens the guide of the sensor’s part', async () => {
+    await openSensor('light', 50);
+
+    await pressByTestId('detail-guide-row');
+
+    expect(await screen.findByTestId('wiring-diagram')).toBeVisible();
+    expect(screen.getByRole('heading', {name: GUIDES.ldr.title})).toBeVisible();
+  });
+
+  test('the new rule row opens the editor on this sensor', async () => {
+    await openSensor('light', 50);
+
+    await pressByTestId('detail-new-rule-row');
+
+    expect(await screen.findByTestId('rule-name-input')).toHaveDisplayValue(
+      'Light rule',
+    );
+  });
+
+  test('a threshold row opens its rule in the editor', async () => {
+    await openSensor('temp', 25, [createRule()]);
+
+    fireEvent.press(await screen.findByText('Hot fan'));
+
+    expect(await screen.findByTestId('rule-name-input')).toHaveDisplayValue(
+      'Hot fan',
     );
   });
 });

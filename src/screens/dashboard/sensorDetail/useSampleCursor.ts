@@ -42,7 +42,7 @@ export function useSampleCursor(sensorKey: SensorKey) {
       setSnapshot(current =>
         current?.selectedIndex === index
           ? current
-          : {samples, selectedIndex: index, isPaused},
+          : {samples, isPaused: false, ...current, selectedIndex: index},
       ),
     /** Returns to live values, unless the chart is paused. */
     releaseSample: () =>

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {
   createFakeFirmwareFeed,
   RELEASE,
@@ -11,13 +11,18 @@ import {
 } from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
 
-const CHECK_DATE_PATTERN = /Checked \d+ \w+ \d{4}/;
+const CHECK_DATE_PATTERN = /Checked at \d\d:\d\d\s\d+ \w+ \d{4}/;
+
+/** The fake feed answers within the press, so its result needs an asynchronous `act`. */
+async function pressAndCheckFeed(testID) {
+  await fireEventAsync.press(await screen.findByTestId(testID));
+}
 
 async function openFirmware(firmwareFeed, firmware = '1.1.0') {
   const kit = await startKit({firmware, sensors: ['temp']});
   await launchConnectedApp(kit, createFakeServices({firmwareFeed}));
   await pressByTestId('tab-settings');
-  await pressByTestId('settings-firmware-row');
+  await pressAndCheckFeed('settings-firmware-row');
 }
 
 async function openSettingsWithoutKit(services) {
@@ -27,7 +32,7 @@ async function openSettingsWithoutKit(services) {
 
 async function openFirmwareWithoutKit(services) {
   await openSettingsWithoutKit(services);
-  await pressByTestId('settings-firmware-row');
+  await pressAndCheckFeed('settings-firmware-row');
 }
 
 test('a newer release shows both versions and the notes', async () => {
@@ -85,7 +90,7 @@ test('the feed is requested once, and not before the screen opens', async () => 
   await openSettingsWithoutKit(createFakeServices({firmwareFeed}));
   expect(firmwareFeed.fetchLatestRelease).not.toHaveBeenCalled();
 
-  await pressByTestId('settings-firmware-row');
+  await pressAndCheckFeed('settings-firmware-row');
 
   await screen.findByText('Fixes LCD');
   expect(firmwareFeed.fetchLatestRelease).toHaveBeenCalledTimes(1);
@@ -147,7 +152,7 @@ test('a failed "Check again" no longer claims that the kit is up to date', async
   await screen.findByText('Your kit is up to date');
   firmwareFeed.failWith('unreachable');
 
-  await pressByTestId('firmware-check-button');
+  await pressAndCheckFeed('firmware-check-button');
 
   expect(await screen.findByText('Offline – cannot check')).toBeVisible();
   expect(screen.queryByText('Your kit is up to date')).toBeNull();
