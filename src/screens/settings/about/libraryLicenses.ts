@@ -13,7 +13,6 @@ export const LIBRARY_LICENSES: Record<string, string> = {
   '@rneui/themed': 'MIT',
   '@shopify/flash-list': 'MIT',
   axios: 'MIT',
-  'd3-scale': 'ISC',
   react: 'MIT',
   'react-native': 'MIT',
   'react-native-draggable-flatlist': 'MIT',
