@@ -24,7 +24,7 @@ export const guideStrings = {
     unusedPin: 'Leave empty',
     pinMap: 'Which part uses which pin',
     defaultPinMap:
-      'This is the default pin map. If your kit’s own labels differ, follow them.',
+      'This is the default pin map, and your part’s pins may be in another order. Your kit’s own labels always win.',
     howItWorks: 'How it works',
     safety: 'Stay safe',
     notWorking: 'Not working?',
