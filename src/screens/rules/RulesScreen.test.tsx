@@ -60,7 +60,9 @@ test('a refused change of the enabled switch reverts with a toast', async () => 
   await pressByTestId('rule-hot-fan-enabled-switch');
   expect(screen.getByTestId('rule-hot-fan-enabled-switch')).not.toBeChecked();
 
-  expect(await screen.findByText(/Couldn’t disable “Hot fan”/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Couldn’t disable “Hot fan”/),
+  ).toBeOnTheScreen();
   expect(screen.getByTestId('rule-hot-fan-enabled-switch')).toBeChecked();
 });
 

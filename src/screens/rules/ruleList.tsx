@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   AppButton,
@@ -128,18 +128,22 @@ export function RuleList({entries}: {entries: RuleEntry[]}) {
   const listRef = useRef<FlashListRef<RuleEntry>>(null);
   const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const columnStyle = useColumnStyle(MAX_CONTENT_WIDTH);
-  const [isLoaded, setIsLoaded] = useState(false);
 
   const lastSave = useAppSelector(selectLastSave);
   const savedId = useAppSelector(selectLastSavedId);
   const savedIndex = entries.findIndex(({rule}) => rule?.id === savedId);
   const revealedSaveRef = useRef<typeof lastSave>(null);
-  useEffect(() => {
-    if (isLoaded && savedIndex >= 0 && revealedSaveRef.current !== lastSave) {
+
+  function revealSavedRule() {
+    const list = listRef.current;
+    const isPending = savedIndex >= 0 && revealedSaveRef.current !== lastSave;
+    // A covered screen can have no size until after it has regained focus.
+    if (isPending && list && list.getWindowSize().height > 0) {
       revealedSaveRef.current = lastSave;
-      listRef.current?.scrollToIndex({index: savedIndex, viewPosition: 0.5});
+      list.scrollToIndex({index: savedIndex, viewPosition: 0.5});
     }
-  }, [isLoaded, lastSave, savedIndex]);
+  }
+  useEffect(revealSavedRule, [lastSave, savedIndex]);
 
   return (
     <>
@@ -157,7 +161,7 @@ export function RuleList({entries}: {entries: RuleEntry[]}) {
           paddingBottom: columnStyle.paddingBottom,
           paddingHorizontal: columnStyle.paddingHorizontal - CELL_PADDING,
         }}
-        onLoad={() => setIsLoaded(true)}
+        onCommitLayoutEffect={revealSavedRule}
       />
     </>
   );

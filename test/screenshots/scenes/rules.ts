@@ -29,6 +29,14 @@ async function openProject(session, id = 'hot-fan', rules = []) {
   await session.getByTestId('rule-name-input').waitFor();
 }
 
+async function openProjectFromGuide({connect, tap}) {
+  await tap('connect-guides-row');
+  await tap('guide-row-ldr');
+  await tap('guide-project-row');
+  await tap('open-connect-button');
+  await connect();
+}
+
 async function editRule(session, rule, otherRules = []) {
   await openRules(session, [rule, ...otherRules]);
   await session.tap(`rule-${rule.id}-edit-button`);
@@ -119,6 +127,13 @@ export const scenes = [
     },
   },
   {
+    name: 'rules-loading',
+    async arrange(session) {
+      session.kit.intercept(({path}) => path === '/api/rules');
+      await openRules(session);
+    },
+  },
+  {
     name: 'rules-no-kit',
     async arrange({tap}) {
       await tap('connect-guides-row');
@@ -199,6 +214,28 @@ export const scenes = [
       await openProject(session, 'thirsty-plant');
       await session.kit.stop();
       await session.waitForText('save when it is back');
+    },
+  },
+  {
+    name: 'rule-editor-other-kit',
+    async arrange(session) {
+      await openProject(session);
+      session.kit.device.configure({name: 'Lab kit 9', clock: 'uptime'});
+      await session.waitForText('Saving adds this rule');
+    },
+  },
+  {
+    name: 'rule-editor-kit-full',
+    async arrange(session) {
+      session.kit.device.rules = createRules(16);
+      await openProjectFromGuide(session);
+    },
+  },
+  {
+    name: 'rule-editor-sensor-missing',
+    async arrange(session) {
+      session.kit.device.configure({sensors: ['temp']});
+      await openProjectFromGuide(session);
     },
   },
   {

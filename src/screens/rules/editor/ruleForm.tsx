@@ -147,7 +147,8 @@ export function RuleForm({title}: {title: string}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   fixed: {gap: layout.gap, paddingTop: layout.gap},
-  content: {paddingTop: 0},
+  // Room for the focus ring of the name field.
+  content: {paddingTop: 1},
   stack: {gap: layout.gap},
   columns: {flexDirection: 'row'},
   column: {flex: 1},
