@@ -8,7 +8,7 @@ const PAGE_URL = 'https://example.com/releases';
 function renderView() {
   const callbacks = {
     onProgress: jest.fn(),
-    onTitleChange: jest.fn(),
+    onPageChange: jest.fn(),
     onError: jest.fn(),
   };
   render(<NativeWebPageView url={PAGE_URL} {...callbacks} />);
@@ -55,12 +55,12 @@ test('reports the progress', () => {
   expect(onProgress).toHaveBeenCalledWith(0.4);
 });
 
-test('reports the title', () => {
-  const {onTitleChange} = renderView();
+test('reports the URL and title', () => {
+  const {onPageChange} = renderView();
 
   fireEvent(screen.root, 'navigationStateChange', {url: PAGE_URL, title: 'v2'});
 
-  expect(onTitleChange).toHaveBeenCalledWith('v2');
+  expect(onPageChange).toHaveBeenCalledWith({url: PAGE_URL, title: 'v2'});
 });
 
 test('reports an error when Android starts an http page anyway', () => {

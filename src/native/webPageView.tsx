@@ -5,7 +5,7 @@ import type {WebPageViewProps} from 'services/appServices';
 export function NativeWebPageView({
   url,
   onProgress,
-  onTitleChange,
+  onPageChange,
   onError,
 }: WebPageViewProps) {
   function handleNavigation(navigation: WebViewNavigation) {
@@ -13,7 +13,7 @@ export function NativeWebPageView({
     if (navigation.url.startsWith('http:')) {
       onError();
     } else {
-      onTitleChange(navigation.title);
+      onPageChange({url: navigation.url, title: navigation.title});
     }
   }
 

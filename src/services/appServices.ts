@@ -11,12 +11,15 @@ export type AppActivity = 'active' | 'inactive' | 'background';
 /** Calls `listener` with the current value and with each change. Returns the unsubscribe function. */
 export type Subscribe<Value> = (listener: (value: Value) => void) => () => void;
 
+export type WebPage = {url: string; title: string};
+
 /** Shows one https page. */
 export type WebPageViewProps = {
   url: string;
   /** `progress` runs from 0 to 1. */
   onProgress(progress: number): void;
-  onTitleChange(title: string): void;
+  /** Called when the page reports its title and when the user follows a link. */
+  onPageChange(page: WebPage): void;
   onError(): void;
 };
 

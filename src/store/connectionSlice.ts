@@ -47,6 +47,12 @@ function getConnectionPhase(state: ConnectionState): ConnectionPhase {
     : state.status;
 }
 
+function markResourceStale(state: ConnectionState, resource: MirroredResource) {
+  state.staleResources = MIRRORED_RESOURCES.filter(
+    other => other === resource || state.staleResources.includes(other),
+  );
+}
+
 export const connectionSlice = createSlice({
   name: 'connection',
   initialState,
@@ -56,6 +62,9 @@ export const connectionSlice = createSlice({
     },
     deviceInfoReceived(state, action: PayloadAction<DeviceInfo>) {
       state.device = action.payload;
+    },
+    resourceBecameStale(state, action: PayloadAction<MirroredResource>) {
+      markResourceStale(state, action.payload);
     },
     resourceRefreshed(state, action: PayloadAction<MirroredResource>) {
       state.staleResources = state.staleResources.filter(
@@ -94,9 +103,7 @@ export const connectionSlice = createSlice({
       .addCase(pollFailed, state => {
         state.failureCount += 1;
         // Even after one failure, the next reply may come from another kit.
-        if (!state.staleResources.includes('device')) {
-          state.staleResources.unshift('device');
-        }
+        markResourceStale(state, 'device');
         if (state.failureCount >= MAX_POLL_FAILURE_COUNT) {
           state.status = 'lost';
         }
@@ -121,8 +128,12 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const {connectionStarted, deviceInfoReceived, resourceRefreshed} =
-  connectionSlice.actions;
+export const {
+  connectionStarted,
+  deviceInfoReceived,
+  resourceBecameStale,
+  resourceRefreshed,
+} = connectionSlice.actions;
 
 export const {
   selectConnectionPhase,

@@ -1,12 +1,8 @@
-import {addListener, nanoid} from '@reduxjs/toolkit';
+import {nanoid} from '@reduxjs/toolkit';
 import type {PotMapping} from 'domain/potMapping';
-import {
-  isUnanswered,
-  type RequestFailure,
-  type RequestResult,
-} from 'domain/requestResult';
+import {type RequestFailure, type RequestResult} from 'domain/requestResult';
 import {strings} from 'strings';
-import {pollSucceeded} from './events';
+import {resourceBecameStale} from './connectionSlice';
 import {readFromKit, writeToKit} from './kitRequests';
 import {
   mappingWriteConfirmed,
@@ -32,24 +28,6 @@ export function refreshPotMapping(): AppThunk<
   };
 }
 
-/** Reads the mapping now, and again after each successful poll until the kit answers. */
-function refreshPotMappingUntilAnswered(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const result = await dispatch(refreshPotMapping());
-    if (!result.ok && isUnanswered(result.failure)) {
-      dispatch(
-        addListener({
-          actionCreator: pollSucceeded,
-          effect: (_action, {unsubscribe}) => {
-            unsubscribe();
-            dispatch(refreshPotMappingUntilAnswered());
-          },
-        }),
-      );
-    }
-  };
-}
-
 /** Shows `mapping` at once and sends it. `onRevert` is called if it fails while it is still the newest write. */
 export function savePotMapping(
   mapping: PotMapping,
@@ -72,7 +50,7 @@ export function savePotMapping(
     const {kind} = result.failure;
     // After any other failure, the kit may have applied the write.
     if (kind !== 'refused' && kind !== 'cancelled') {
-      dispatch(refreshPotMappingUntilAnswered());
+      dispatch(resourceBecameStale('potMapping'));
     }
     return result;
   };

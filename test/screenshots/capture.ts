@@ -1,11 +1,15 @@
+// Captures each scene in both themes and checks it with axe-core.
 // Usage: npm run screenshots -- [scene name pattern]
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {startPreviewServer} from '../../dev/preview/previewServer';
+import {findAccessibilityViolations} from '../e2e/accessibility';
 import {launchBrowser, openSession, PHONE_VIEWPORT} from '../e2e/browser';
 import {SCENES} from './sceneList';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const PARALLEL_SCENE_COUNT = Math.ceil(availableParallelism() * 0.75);
 const SETTLE_DURATION_MS = 400;
 
 const EXTRA_VIEWPORTS = {
@@ -39,6 +43,9 @@ async function captureScene(browser, previewUrl, scene) {
         await page.waitForTimeout(SETTLE_DURATION_MS);
         const fileName = `${scene.name}.${viewportName}.${colorScheme}.png`;
         await page.screenshot({path: path.join(OUTPUT_DIRECTORY, fileName)});
+        if (viewport === phone) {
+          session.errors.push(...(await findAccessibilityViolations(page)));
+        }
       }
     }
   } catch (error) {
@@ -52,11 +59,20 @@ async function captureScenes() {
   const preview = await startPreviewServer(0);
   const browser = await launchBrowser();
   let failureCount = 0;
-  for (const scene of SCENES.filter(({name}) => namePattern.test(name))) {
-    const errors = await captureScene(browser, preview.url, scene);
-    console.log(scene.name, ...errors.map(error => `\n  ${error}`));
-    failureCount += errors.length;
+  const queuedScenes = SCENES.filter(({name}) => namePattern.test(name));
+
+  async function captureQueuedScenes() {
+    while (queuedScenes.length > 0) {
+      const scene = queuedScenes.shift();
+      const errors = await captureScene(browser, preview.url, scene);
+      console.log(scene.name, ...errors.map(error => `\n  ${error}`));
+      failureCount += errors.length;
+    }
   }
+
+  await Promise.all(
+    Array.from({length: PARALLEL_SCENE_COUNT}, captureQueuedScenes),
+  );
   await browser.close();
   process.exit(failureCount > 0 ? 1 : 0);
 }

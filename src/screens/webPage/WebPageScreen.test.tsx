@@ -37,10 +37,20 @@ function emitPageEvent(eventName, ...values) {
 test('shows the page’s title above its host', async () => {
   await openPage();
 
-  emitPageEvent('titleChange', 'Release 1.2.0');
+  emitPageEvent('pageChange', {url: RELEASE.url, title: 'Release 1.2.0'});
 
   expect(screen.getByText('Release 1.2.0')).toBeVisible();
   expect(screen.getByText('firmware.example')).toBeVisible();
+});
+
+test('shows the new host after the user follows a link', async () => {
+  await openPage();
+
+  emitPageEvent('pageChange', {url: 'https://other.example/', title: 'Other'});
+
+  expect(screen.getByTestId('web-page-host')).toHaveTextContent(
+    'other.example',
+  );
 });
 
 test('shows progress until the page has loaded', async () => {

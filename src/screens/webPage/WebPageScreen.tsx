@@ -14,6 +14,7 @@ import {
 } from 'components';
 import {createThemedStyles, useServices} from 'contexts';
 import {parseHttpsHost} from 'domain/httpsUrl';
+import type {WebPageViewProps} from 'services/appServices';
 import {strings} from 'strings';
 
 const text = strings.webPage;
@@ -21,13 +22,7 @@ const text = strings.webPage;
 /** Keeps the bar visible before the first progress event. */
 const MIN_PROGRESS_PERCENT = 8;
 
-type PageContentProps = {
-  url: string;
-  onTitleChange(title: string): void;
-  onError(): void;
-};
-
-function PageContent(props: PageContentProps) {
+function PageContent(props: Omit<WebPageViewProps, 'onProgress'>) {
   const styles = useStyles();
   const {left, right, bottom} = useSafeAreaInsets();
   const {WebPageView} = useServices();
@@ -77,17 +72,18 @@ function HostLabel({host}: {host: string}) {
 
 export function WebPageScreen({route}: StaticScreenProps<{url: string}>) {
   const navigation = useNavigation();
-  const [pageTitle, setPageTitle] = useState('');
   const [hasFailed, setHasFailed] = useState(false);
   const {url} = route.params;
+  const [page, setPage] = useState({url, title: ''});
   const host = parseHttpsHost(url);
+  const currentHost = parseHttpsHost(page.url);
   const closePage = () => navigation.goBack();
 
   return (
     <ScreenFrame>
       <ScreenHeader
-        title={(!hasFailed && pageTitle.trim()) || text.title}
-        subtitle={host !== null && <HostLabel host={host} />}
+        title={(!hasFailed && page.title.trim()) || text.title}
+        subtitle={currentHost !== null && <HostLabel host={currentHost} />}
         leading={
           <IconButton
             testID="web-page-close-button"
@@ -110,7 +106,7 @@ export function WebPageScreen({route}: StaticScreenProps<{url: string}>) {
       {host !== null && !hasFailed && (
         <PageContent
           url={url}
-          onTitleChange={setPageTitle}
+          onPageChange={setPage}
           onError={() => setHasFailed(true)}
         />
       )}
@@ -124,7 +120,7 @@ export function WebPageScreen({route}: StaticScreenProps<{url: string}>) {
               testID="web-page-retry-button"
               title={strings.common.retry}
               onPress={() => {
-                setPageTitle('');
+                setPage({url, title: ''});
                 setHasFailed(false);
               }}
             />

@@ -62,13 +62,14 @@ export const scenes = [
       await session.waitForText('see if it needs an update');
     },
   },
-  {
-    name: 'web-page',
+  ...['loading', 'loaded', 'error'].map(pageState => ({
+    name: `web-page-${pageState}`,
+    query: `?page=${pageState}`,
     async arrange(session) {
       await openFirmware(session);
       await session.tap('firmware-release-button');
     },
-  },
+  })),
   {
     name: 'about',
     isMain: true,
