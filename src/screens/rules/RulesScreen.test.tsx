@@ -72,7 +72,7 @@ test('Delete removes a rule only after the confirmation', async () => {
   await pressInOrder('rule-hot-fan-menu-button', 'rule-menu-delete-row');
   await screen.findByText('Delete “Hot fan”?');
   expect(kit.device.rules).toHaveLength(1);
-  await pressByTestId('dialog-confirm-button');
+  await pressByTestId('rule-delete-confirm-button');
 
   expect(await screen.findByText('No rules yet')).toBeVisible();
 });
@@ -86,7 +86,7 @@ test('an unsupported rule is listed by name and offers only Delete', async () =>
 
   await pressByTestId('rule-disco-menu-button');
   expect(screen.queryByTestId('rule-menu-edit-row')).toBeNull();
-  await pressInOrder('rule-menu-delete-row', 'dialog-confirm-button');
+  await pressInOrder('rule-menu-delete-row', 'rule-delete-confirm-button');
 
   await screen.findByText('1 of 16 rules');
   expect(kit.device.rules).toEqual([createRule()]);

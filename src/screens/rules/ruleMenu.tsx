@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {ConfirmDialog, IconButton, ListRow, Sheet} from 'components';
+import {StyleSheet, View} from 'react-native';
+import {AppButton, BodyText, IconButton, ListRow, Sheet} from 'components';
 import {useAppTheme} from 'contexts';
 import {MAX_RULE_COUNT, type RuleEntry} from 'domain/rules';
 import type {RuleSource} from 'domain/ruleSource';
@@ -29,6 +30,28 @@ function RuleMenuSheet({entry, name, onClose}: SheetProps) {
     dispatch(runRuleOperation(entry, 'delete'));
   }
 
+  // The sheet itself asks, because iOS cannot present a dialog while it dismisses another modal.
+  // Cancel takes the position of the Delete row, so a double tap deletes nothing.
+  if (isConfirming) {
+    return (
+      <Sheet title={strings.rules.deleteTitle(name)} onClose={onClose}>
+        <View style={styles.confirmation}>
+          <BodyText tone="mutedText">{strings.rules.deleteMessage}</BodyText>
+          <AppButton
+            testID="rule-delete-confirm-button"
+            variant="danger"
+            title={strings.rules.delete}
+            onPress={deleteRule}
+          />
+          <AppButton
+            variant="secondary"
+            title={strings.common.cancel}
+            onPress={onClose}
+          />
+        </View>
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={name} onClose={onClose}>
       {rule && (
@@ -57,17 +80,6 @@ function RuleMenuSheet({entry, name, onClose}: SheetProps) {
         isDestructive
         onPress={() => setIsConfirming(true)}
       />
-      {/* iOS presents a second modal only from within the first. */}
-      {isConfirming && (
-        <ConfirmDialog
-          title={strings.rules.deleteTitle(name)}
-          message={strings.rules.deleteMessage}
-          confirmTitle={strings.rules.delete}
-          isDestructive
-          onConfirm={deleteRule}
-          onCancel={onClose}
-        />
-      )}
     </Sheet>
   );
 }
@@ -97,3 +109,7 @@ export function RuleMenu({entry}: {entry: RuleEntry}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmation: {gap: 12, paddingHorizontal: 16, paddingBottom: 6},
+});

@@ -29,12 +29,14 @@ async function openProject(session, id = 'hot-fan', rules = []) {
   await session.getByTestId('rule-name-input').waitFor();
 }
 
-async function openProjectFromGuide({connect, tap}) {
+async function openProjectFromGuide({kit, tap, getByTestId}) {
   await tap('connect-guides-row');
   await tap('guide-row-ldr');
   await tap('guide-project-row');
   await tap('open-connect-button');
-  await connect();
+  await getByTestId('address-input').fill(kit.address);
+  await tap('connect-button');
+  await getByTestId('see-rules-button').waitFor();
 }
 
 async function editRule(session, rule, otherRules = []) {
