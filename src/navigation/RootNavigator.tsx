@@ -17,17 +17,11 @@ function createScreenOptions(duration: number): StackNavigationOptions {
     title: strings.appName,
     headerShown: false,
     cardStyle: {flex: 1},
-    animation: duration === 0 ? 'none' : 'default',
-    transitionSpec: {open: transition, close: transition},
-  };
-}
-
-function createRuleEditorOptions(duration: number): StackNavigationOptions {
-  return {
-    // The rule list measures itself while the editor closes, which a scaling transition would distort.
+    // FlashList measures itself during a transition, which a scaling one would distort.
     animation: duration === 0 ? 'none' : 'slide_from_right',
-    // The default of 50 pt would take a drag that starts on a slider.
+    // The default of 50 pt would take a drag that starts on a slider or a chart.
     gestureResponseDistance: 20,
+    transitionSpec: {open: transition, close: transition},
   };
 }
 
@@ -63,7 +57,6 @@ export function RootNavigator() {
         />
         <Stack.Screen
           name="RuleEditor"
-          options={createRuleEditorOptions(duration)}
           getComponent={() =>
             require('screens/rules/editor/RuleEditorScreen').RuleEditorScreen
           }

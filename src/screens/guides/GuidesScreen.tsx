@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   AppButton,
@@ -48,10 +48,12 @@ function GuideList({query, onClear}: {query: string; onClear(): void}) {
   const {paddingHorizontal, paddingBottom} = useColumnStyle(maxWidth);
   const columnCount = hasTwoColumns ? 2 : 1;
   const items = listItems(query);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
   return (
     <FlashList
-      // Other results get a new list: it starts at the top, and FlashList throws when a removed row reports its layout late.
-      key={items.map(item => item.id).join()}
+      ref={listRef}
+      maintainVisibleContentPosition={{disabled: true}}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.id}
