@@ -88,7 +88,10 @@ export async function openSession(
     async connect(address = kit.address) {
       await getByTestId('address-input').fill(address);
       await getByTestId('connect-button').click();
-      await page.getByTestId('address-input').first().waitFor({state: 'detached'});
+      await page
+        .getByTestId('address-input')
+        .first()
+        .waitFor({state: 'detached'});
     },
 
     /** Fast-forwards the page and the kits through `pollCount` polls of a live screen. */

@@ -37,7 +37,10 @@ function emitPageEvent(eventName, ...values) {
 test('shows the page’s title above its host', async () => {
   await openPage();
 
-  emitPageEvent('pageChange', {url: 'https://firmware.example/v1', title: 'Release 1.2.0'});
+  emitPageEvent('pageChange', {
+    url: 'https://firmware.example/v1',
+    title: 'Release 1.2.0',
+  });
 
   expect(screen.getByText('Release 1.2.0')).toBeVisible();
   expect(screen.getByText('firmware.example')).toBeVisible();

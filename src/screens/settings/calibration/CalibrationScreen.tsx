@@ -16,7 +16,7 @@ import {selectHasReadings, selectSoilRaw} from 'store/readingsSlice';
 import {strings} from 'strings';
 import {layout} from 'theme';
 import {KitScreen} from '../kitScreen';
-import {LeaveGuard} from '../leaveGuard';
+import {LeaveGuard} from 'screens/shared/leaveGuard';
 import {useKitRead} from '../useKitRead';
 import {SoilCard} from './soilCard';
 import {StepCard} from './stepCard';

@@ -14,7 +14,7 @@ import {selectKitAddress} from 'store/connectionSlice';
 import {selectKitIdentity} from 'store/kitIdentity';
 import {readKitSetup} from 'store/setupCopyThunks';
 import {strings} from 'strings';
-import {LeaveGuard} from '../leaveGuard';
+import {LeaveGuard} from 'screens/shared/leaveGuard';
 import {useKitRead} from '../useKitRead';
 import {AddressStep, type VisitedKit} from './addressStep';
 import {DestinationStep} from './destinationStep';
