@@ -1,6 +1,8 @@
 import {createTheme} from '@rneui/themed';
 import {DarkTheme, DefaultTheme} from '@react-navigation/native';
 import type {AccentName} from 'domain/cards';
+import type {BandColor} from 'guides/wiring/resistorCode';
+import type {WireColor} from 'guides/wiring/wiring';
 
 export const layout = {
   /** Between cards, and between a card and the screen edge. */
@@ -109,7 +111,62 @@ export const partColors = {
   lcdFrame: '#173FAE',
   lcdCell: '#2456D6',
   lcdText: '#FFFFFF',
+  board: '#222B3A',
+  edge: '#667085',
+  chip: '#0E1116',
+  metal: '#C9CED6',
+  metalShade: '#9AA0AB',
+  gold: '#E6BE55',
+  print: '#FFFFFF',
+  idlePrint: '#A3ACBD',
+  activePrint: '#FFE066',
+  resistor: '#E8CFA0',
+  goldBand: '#B8922A',
+  diode: '#F08A4B',
+  capacitor: '#27407A',
+  /** Signal, power and ground wires of the soil probe's cable. */
+  probeWires: ['#F2B705', '#E03131', '#7A8190'],
 } as const;
+
+export const bandColors: Record<BandColor, string> = {
+  black: '#111111',
+  brown: '#74421C',
+  red: '#E01B1B',
+  orange: '#FF7A00',
+  yellow: '#FFE600',
+  green: '#1E9E3E',
+  blue: '#1C5FD6',
+  violet: '#8A2BE2',
+  grey: '#808080',
+  white: '#FFFFFF',
+};
+
+/** A black wire is drawn grey on the dark card. */
+export const wireColors: Record<'light' | 'dark', Record<WireColor, string>> = {
+  light: {
+    red: '#E03131',
+    black: '#2A2E36',
+    yellow: '#C28A00',
+    green: '#2B9A45',
+    blue: '#1C7ED6',
+    orange: '#E8690C',
+    brown: '#8B5A33',
+    purple: '#9C46D1',
+  },
+  dark: {
+    red: '#FF6B6B',
+    black: '#A4A9B4',
+    yellow: '#FFD43B',
+    green: '#51CF66',
+    blue: '#4DABF7',
+    orange: '#FFA14A',
+    brown: '#BC8559',
+    purple: '#CF8CF7',
+  },
+};
+
+/** Background of a part's drawing, on which black and white parts are both visible. */
+export const partTileColors = {light: '#EBEDF2', dark: '#343841'} as const;
 
 function createElementsTheme(mode: 'light' | 'dark', colors: ThemeColors) {
   return createTheme({

@@ -15,7 +15,7 @@ import {GUIDES, listRelatedCards} from 'guides/catalog';
 import type {Wiring} from 'guides/wiring/wiring';
 import {listExtraParts, type ExtraPart} from 'guides/wiring/wiringText';
 import {strings} from 'strings';
-import {PART_COLORS} from './diagram/diagramColors';
+import {partColors} from 'theme';
 import {InlinePartShape} from './diagram/inlinePartShape';
 import {PartTile} from './partTile';
 import {ProseText} from './prose';
@@ -45,7 +45,7 @@ function ExtraPartPicture({picture}: Pick<ExtraPart, 'picture'>) {
   if ('kind' in picture) {
     return (
       <Svg aria-hidden {...PICTURE_SIZE} viewBox="-21 -14 42 28">
-        <Path d="M-21 0h42" stroke={PART_COLORS.leg} strokeWidth={1.6} />
+        <Path d="M-21 0h42" stroke={partColors.metalShade} strokeWidth={1.6} />
         <InlinePartShape part={picture} />
       </Svg>
     );

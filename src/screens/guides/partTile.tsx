@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useAppTheme} from 'contexts';
 import type {Guide} from 'guides/guide';
-import {layout} from 'theme';
-import {TILE_COLORS} from './diagram/diagramColors';
+import {layout, partTileColors} from 'theme';
 
 const PADDING = 6;
 
@@ -14,7 +13,7 @@ export function PartTile({guide, width}: {guide: Guide; width: number}) {
   return (
     <View
       aria-hidden
-      style={[styles.tile, {backgroundColor: TILE_COLORS[mode]}]}>
+      style={[styles.tile, {backgroundColor: partTileColors[mode]}]}>
       <PartImage width={imageWidth} height={(imageWidth * 2) / 3} />
     </View>
   );

@@ -3,22 +3,22 @@ import {INLINE_PART_SIZES} from 'guides/wiring/diagramLayout';
 import {createCenteredBox} from 'guides/wiring/partLayout';
 import {getResistorBands} from 'guides/wiring/resistorCode';
 import type {InlinePart} from 'guides/wiring/wiring';
-import {BAND_COLORS, PART_COLORS} from './diagramColors';
+import {bandColors, partColors} from 'theme';
 
 function listBands(part: InlinePart): {x: number; color: string}[] {
   if (part.kind === 'resistor') {
     return [
       ...getResistorBands(part.ohms).map((band, index) => ({
         x: -9 + index * 5,
-        color: BAND_COLORS[band],
+        color: bandColors[band],
       })),
-      {x: 9, color: PART_COLORS.goldBand},
+      {x: 9, color: partColors.goldBand},
     ];
   }
   return [
     {
       x: 6,
-      color: part.kind === 'diode' ? BAND_COLORS.black : PART_COLORS.print,
+      color: part.kind === 'diode' ? bandColors.black : partColors.print,
     },
   ];
 }
@@ -31,8 +31,8 @@ export function InlinePartShape({part}: {part: InlinePart}) {
       <Rect
         {...createCenteredBox([0, 0], length, thickness)}
         rx={4}
-        fill={PART_COLORS[part.kind]}
-        stroke={PART_COLORS.edge}
+        fill={partColors[part.kind]}
+        stroke={partColors.edge}
         strokeWidth={0.8}
       />
       {listBands(part).map(({x, color}) => (

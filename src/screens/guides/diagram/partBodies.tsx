@@ -3,37 +3,32 @@ import type {DiagramLayout} from 'guides/wiring/diagramLayout';
 import {SUPPORT_PARTS} from 'guides/wiring/supportParts';
 import type {PartImage} from 'guides/wiring/wiring';
 import {strings} from 'strings';
-import {PART_COLORS} from './diagramColors';
+import {partColors} from 'theme';
 import {DiagramLabel} from './diagramLabel';
 
 function BoardBody({box}: Pick<DiagramLayout['board'], 'box'>) {
   return (
     <>
-      <Rect
-        {...box}
-        rx={10}
-        fill={PART_COLORS.board}
-        stroke={PART_COLORS.edge}
-      />
+      <Rect {...box} rx={10} fill={partColors.board} stroke={partColors.edge} />
       {/* The antenna, chips, buttons and USB socket, relative to the middle of the top edge. */}
       <G transform={`translate(${box.x + box.width / 2} ${box.y})`}>
         <Path
           d="M-21 4h42v96h-42zM-11 250h22v22h-22zM-9 196h18v11h-18z"
-          fill={PART_COLORS.chip}
+          fill={partColors.chip}
         />
         <Path
           d="M-15 30V10h7v12h7V10h7v12h7V10h3v20"
           fill="none"
-          stroke={PART_COLORS.gold}
+          stroke={partColors.gold}
           strokeWidth={1.5}
         />
         <Path
           d="M-19 36h38v61h-38zM-15 328h30v22h-30z"
-          fill={PART_COLORS.metal}
+          fill={partColors.metal}
         />
         <Path
           d="M-7 335v7m14-7v7M-11 80h22m-22 5h14"
-          stroke={PART_COLORS.edge}
+          stroke={partColors.edge}
           strokeWidth={2}
         />
         <DiagramLabel
@@ -42,7 +37,7 @@ function BoardBody({box}: Pick<DiagramLayout['board'], 'box'>) {
             position: [0, 62],
             anchor: 'middle',
           }}
-          color={PART_COLORS.chip}
+          color={partColors.chip}
         />
       </G>
     </>
@@ -64,7 +59,7 @@ export function PartBodies({layout, moduleImage: ModuleImage}: Props) {
       <Path
         d={module.terminals.map(terminal => terminal.legPath).join('')}
         fill="none"
-        stroke={PART_COLORS.leg}
+        stroke={partColors.metalShade}
         strokeWidth={3.4}
         strokeLinecap="round"
         strokeLinejoin="round"
@@ -75,11 +70,11 @@ export function PartBodies({layout, moduleImage: ModuleImage}: Props) {
             {...box}
             rx={SUPPORT_PARTS[kind].cornerRadius}
             fill={SUPPORT_PARTS[kind].color}
-            stroke={PART_COLORS.edge}
+            stroke={partColors.edge}
           />
           <DiagramLabel
             label={caption}
-            color={PART_COLORS.print}
+            color={partColors.print}
             isBold={false}
           />
         </G>

@@ -1,7 +1,7 @@
 import {Fragment} from 'react';
 import {Circle, Rect} from 'react-native-svg';
 import type {DiagramLayout, WireLayout} from 'guides/wiring/diagramLayout';
-import {PART_COLORS} from './diagramColors';
+import {partColors} from 'theme';
 import {DiagramLabel} from './diagramLabel';
 
 type Props = {layout: DiagramLayout; currentWire?: WireLayout};
@@ -16,16 +16,16 @@ export function Terminals({layout, currentWire}: Props) {
           key={id}
           {...tagBox}
           rx={5}
-          fill={PART_COLORS.board}
-          stroke={PART_COLORS.edge}
+          fill={partColors.board}
+          stroke={partColors.edge}
         />
       ))}
       {layout.terminals.map((terminal, index) => {
         const isUsed = usedTerminals.includes(terminal);
         const isCurrent = currentWire?.terminals.includes(terminal);
         const printColor = isCurrent
-          ? PART_COLORS.activePrint
-          : PART_COLORS.print;
+          ? partColors.activePrint
+          : partColors.print;
         const hasPad =
           !terminal.id.startsWith('module.') &&
           terminal !== layout.board.usbSocket;
@@ -37,12 +37,12 @@ export function Terminals({layout, currentWire}: Props) {
                 cx={x}
                 cy={y}
                 r={isUsed ? 4.6 : 3.4}
-                fill={isUsed ? PART_COLORS.gold : PART_COLORS.idlePin}
+                fill={isUsed ? partColors.gold : partColors.edge}
               />
             )}
             <DiagramLabel
               label={terminal.label}
-              color={isUsed ? printColor : PART_COLORS.idlePrint}
+              color={isUsed ? printColor : partColors.idlePrint}
               isBold={isUsed}
             />
           </Fragment>

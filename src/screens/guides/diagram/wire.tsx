@@ -1,7 +1,7 @@
 import {Circle, G, Path} from 'react-native-svg';
 import {useAppTheme} from 'contexts';
 import type {WireLayout} from 'guides/wiring/diagramLayout';
-import {WIRE_COLORS} from './diagramColors';
+import {wireColors} from 'theme';
 import {DiagramLabel} from './diagramLabel';
 import {InlinePartShape} from './inlinePartShape';
 
@@ -24,7 +24,7 @@ export function Wire({
   const {mode, colors} = useAppTheme();
   const {connection, path, junctions, inlinePart} = wire;
   const {opacity, width} = EMPHASIS_STYLES[emphasis];
-  const color = WIRE_COLORS[mode][connection.color];
+  const color = wireColors[mode][connection.color];
   const partOpacity = emphasis === 'upcoming' ? opacity : 1;
   // Android draws a group with `opacity` into a bitmap of its own, so fill and stroke fade separately.
   return (
