@@ -228,7 +228,8 @@ export const strings = {
     notSet: 'Not set',
     lockedByPot: 'Controlled by potentiometer',
     changeMapping: 'Opens Potentiometer mapping',
-    commandFailed: (name: string, reason: string) => `${name}: ${reason}`,
+    commandFailed: (name: string, reason: string) =>
+      `${name} command failed. ${reason}`,
     allOff: 'The LED, RGB LED and relay are off.',
     allOffExcept: (name: string) =>
       `Done, except the ${name}: the potentiometer controls it.`,

@@ -58,7 +58,11 @@ export function TextField({
           error !== undefined && styles.invalid,
         ]}
         leftIcon={icon && <Icon name={icon} />}
-        rightIcon={suffix ? <CaptionText>{suffix}</CaptionText> : undefined}
+        rightIcon={
+          suffix ? (
+            <CaptionText style={styles.suffix}>{suffix}</CaptionText>
+          ) : undefined
+        }
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
@@ -84,6 +88,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   // The border of the field shows focus.
   input: {minHeight: 48, outlineWidth: 0, outlineStyle: 'solid'},
+  suffix: {marginTop: 3},
   focused: {
     borderColor: colors.primary,
     boxShadow: `0 0 0 1px ${colors.primary}`,

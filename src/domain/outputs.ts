@@ -44,12 +44,13 @@ export type OutputPayloads = {
   [Key in OutputKey]: v.InferOutput<(typeof payloadSchemas)[Key]>;
 };
 
+// The default card order pairs cards of similar height on a tablet.
 export const OUTPUTS: Record<OutputKey, CardDefinition> = {
   led: {icon: 'led-on', accent: 'yellow', guideId: 'led'},
   relay: {icon: 'electric-switch', accent: 'mint', guideId: 'relay'},
-  rgb: {icon: 'palette', accent: 'pink', guideId: 'rgb'},
   servo: {icon: 'angle-acute', accent: 'periwinkle', guideId: 'servo'},
   buzzer: {icon: 'volume-high', accent: 'red', guideId: 'buzzer'},
+  rgb: {icon: 'palette', accent: 'pink', guideId: 'rgb'},
   lcd: {icon: 'card-text-outline', accent: 'sky', guideId: 'lcd'},
 };
 

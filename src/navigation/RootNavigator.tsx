@@ -3,7 +3,10 @@ import {
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
+import {useState} from 'react';
 import {useAppTheme, useTransitionDuration} from 'contexts';
+import {useAppStore} from 'hooks';
+import {selectHasKit} from 'store/connectionSlice';
 import {strings} from 'strings';
 import {renderFocusedLayout} from './focusedStoreProvider';
 import type {StackParamList} from './routes';
@@ -29,9 +32,13 @@ function createScreenOptions(duration: number): StackNavigationOptions {
 export function RootNavigator() {
   const theme = useAppTheme();
   const duration = useTransitionDuration();
+  // The error boundary can mount this again while a kit is connected.
+  const store = useAppStore();
+  const [hadKitOnMount] = useState(() => selectHasKit(store.getState()));
   return (
     <NavigationContainer theme={theme.navigation}>
       <Stack.Navigator
+        initialRouteName={hadKitOnMount ? 'Tabs' : 'Connect'}
         screenOptions={createScreenOptions(duration)}
         screenLayout={renderFocusedLayout}>
         <Stack.Screen

@@ -1,10 +1,10 @@
-import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+import {Circle, G, Path, Rect} from 'react-native-svg';
 import {useAppTheme} from 'contexts';
 import {MAX_SERVO_ANGLE, OUTPUTS, type OutputPayloads} from 'domain/outputs';
 import {strings} from 'strings';
 import {ChoiceChips} from '../choiceChips';
 import {LabeledSlider} from '../labeledSlider';
+import {IllustratedInput} from './illustratedInput';
 import type {OutputInputProps} from './inputProps';
 
 const PRESET_ANGLES = [0, 45, 90, 180];
@@ -13,7 +13,7 @@ const PRESET_ANGLES = [0, 45, 90, 180];
 function ServoDrawing({angle, color}: {angle: number; color: string}) {
   const {colors} = useAppTheme();
   return (
-    <Svg aria-hidden width={104} height={84} viewBox="0 0 104 84">
+    <>
       <Path
         d="M4 52A48 48 0 0 1 100 52"
         fill="none"
@@ -31,7 +31,7 @@ function ServoDrawing({angle, color}: {angle: number; color: string}) {
         ))}
       </G>
       <Circle cx={52} cy={52} r={3.5} fill={colors.card} />
-    </Svg>
+    </>
   );
 }
 
@@ -47,49 +47,39 @@ export function ServoInput({
   const color = accents[OUTPUTS.servo.accent];
   const angle = value?.angle ?? 0;
   return (
-    <View style={styles.row}>
-      <ServoDrawing
-        angle={angle}
-        color={disabled || !value ? colors.outline : color}
+    <IllustratedInput
+      drawing={
+        <ServoDrawing
+          angle={angle}
+          color={disabled || !value ? colors.outline : color}
+        />
+      }>
+      <LabeledSlider
+        testID={`${testIDPrefix}-slider`}
+        label={strings.controls.servoAngle}
+        value={angle}
+        valueText={
+          value ? strings.units.degrees(angle) : strings.controls.notSet
+        }
+        min={0}
+        max={MAX_SERVO_ANGLE}
+        valueWidth={50}
+        color={color}
+        disabled={disabled}
+        onChange={newAngle => (onSlide ?? onChange)({angle: newAngle})}
+        onRelease={onSlideEnd}
       />
-      <View style={styles.inputs}>
-        <LabeledSlider
-          testID={`${testIDPrefix}-slider`}
-          label={strings.controls.servoAngle}
-          value={angle}
-          valueText={
-            value ? strings.units.degrees(angle) : strings.common.noValue
-          }
-          min={0}
-          max={MAX_SERVO_ANGLE}
-          color={color}
-          disabled={disabled}
-          onChange={newAngle => (onSlide ?? onChange)({angle: newAngle})}
-          onRelease={onSlideEnd}
-        />
-        <ChoiceChips
-          label={strings.controls.servoPresets}
-          choices={PRESET_ANGLES.map(preset => ({
-            value: preset,
-            title: strings.units.degrees(preset),
-            testID: `${testIDPrefix}-${preset}-preset`,
-          }))}
-          value={value?.angle}
-          disabled={disabled}
-          onChange={preset => onChange({angle: preset})}
-        />
-      </View>
-    </View>
+      <ChoiceChips
+        label={strings.controls.servoPresets}
+        choices={PRESET_ANGLES.map(preset => ({
+          value: preset,
+          title: strings.units.degrees(preset),
+          testID: `${testIDPrefix}-${preset}-preset`,
+        }))}
+        value={value?.angle}
+        disabled={disabled}
+        onChange={preset => onChange({angle: preset})}
+      />
+    </IllustratedInput>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: 14,
-  },
-  inputs: {flexGrow: 1, flexBasis: 205},
-});

@@ -120,7 +120,7 @@ describe('a control', () => {
     await screen.findByTestId('toast');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Relay: The kit said: “kit is busy”',
+      'Relay command failed. The kit said: “kit is busy”',
     );
   });
 });

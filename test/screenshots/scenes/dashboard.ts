@@ -16,7 +16,7 @@ export const scenes = [
   {
     name: 'dashboard-controls',
     isMain: true,
-    height: 1120,
+    height: 1200,
     async arrange(session) {
       await session.connect();
       await session.tap('led-switch');
@@ -29,7 +29,7 @@ export const scenes = [
   },
   {
     name: 'dashboard-controls-not-set-and-locked',
-    height: 1120,
+    height: 1200,
     async arrange(session) {
       session.kit.device.configure({reportsOutputs: false});
       session.kit.device.potMapping = {enabled: true, target: 'servo'};

@@ -72,29 +72,18 @@ function RgbControl() {
 }
 
 function ServoControl() {
-  const control = useOutputControl('servo');
-  return (
-    <View>
-      <ServoInput {...control} />
-      {!control.value && <CaptionText>{strings.controls.notSet}</CaptionText>}
-    </View>
-  );
+  return <ServoInput {...useOutputControl('servo')} />;
 }
 
 function BuzzerControl() {
-  const styles = useStyles();
   const {disabled, onChange: sendBeep} = useOutputControl('buzzer');
   const [beep, setBeep] = useState({durationMs: 200});
   return (
-    <View style={styles.buzzerRow}>
-      <View style={styles.buzzerSlider}>
-        <BuzzerInput
-          testIDPrefix="buzzer"
-          value={beep}
-          disabled={disabled}
-          onChange={setBeep}
-        />
-      </View>
+    <BuzzerInput
+      testIDPrefix="buzzer"
+      value={beep}
+      disabled={disabled}
+      onChange={setBeep}>
       <AppButton
         testID="buzzer-button"
         icon="bell-ring-outline"
@@ -102,7 +91,7 @@ function BuzzerControl() {
         disabled={disabled}
         onPress={() => sendBeep(beep)}
       />
-    </View>
+    </BuzzerInput>
   );
 }
 
@@ -163,13 +152,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.fill,
   },
-  buzzerRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 14,
-  },
-  buzzerSlider: {flexGrow: 1, flexBasis: 150},
   lock: {
     flexDirection: 'row',
     alignItems: 'center',
