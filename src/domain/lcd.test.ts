@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {sanitizeLcdLine} from './lcd';
+import {sanitizeLcdEdit, sanitizeLcdLine} from './lcd';
 
 test.each([
   ['composed é', 'Caf\u00e9 opens at 9 a.m.', 'Caf? opens at 9 '],
@@ -18,6 +18,32 @@ test.each([
 
 test('lists each replaced character once', () => {
   expect(sanitizeLcdLine('été ñ?').replacedCharacters).toEqual(['é', 'ñ']);
+});
+
+test.each([
+  [
+    'an append to a full line',
+    '0123456789ABCDEF',
+    '0123456789ABCDEFx',
+    '0123456789ABCDEF',
+  ],
+  [
+    'an emoji inside a full line',
+    '0123456789ABCDEF',
+    '01😀23456789ABCDEF',
+    '0123456789ABCDEF',
+  ],
+  [
+    'a long paste before text',
+    'end',
+    'abcdefghijklmnopqrstend',
+    'abcdefghijklmend',
+  ],
+  ['a long paste over text', 'old', 'abcdefghijklmnopqrst', 'abcdefghijklmnop'],
+  ['a combining accent', 'Cafe!', 'Cafe\u0301!', 'Caf?!'],
+  ['a deletion', 'Hello', 'Helo', 'Helo'],
+])('fits %s into the line', (_name, previousText, input, expectedText) => {
+  expect(sanitizeLcdEdit(previousText, input).text).toBe(expectedText);
 });
 
 test('any input becomes at most 16 printable ASCII characters', () => {

@@ -4,7 +4,7 @@ import {startSession} from './sessions';
 
 // `npm run screenshots` runs the same check on every scene in both themes.
 test.each(SCENES.filter(({isMain}) => isMain))(
-  'axe-core finds nothing serious in $name',
+  '$name has no serious axe-core violation and no small touch target',
   async ({arrange, query}) => {
     const session = await startSession({query, reducedMotion: 'reduce'});
 

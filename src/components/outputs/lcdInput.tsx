@@ -6,7 +6,7 @@ import {
   type TextInput,
   type TextInputProps,
 } from 'react-native';
-import {LCD_COLUMN_COUNT, sanitizeLcdLine} from 'domain/lcd';
+import {LCD_COLUMN_COUNT, sanitizeLcdEdit} from 'domain/lcd';
 import type {OutputPayloads} from 'domain/outputs';
 import {strings} from 'strings';
 import {AnnouncedCaption} from '../announcedCaption';
@@ -46,14 +46,7 @@ export function LcdInput({
   const hasPlaceholder = `${value.line1}${value.line2}`.includes('?');
 
   function handleLineChange(line: keyof LcdText, input: string) {
-    // One more character in a full line would push its last character out.
-    if (
-      value[line].length === LCD_COLUMN_COUNT &&
-      input.length === LCD_COLUMN_COUNT + 1
-    ) {
-      return;
-    }
-    const sanitized = sanitizeLcdLine(input);
+    const sanitized = sanitizeLcdEdit(value[line], input);
     if (sanitized.replacedCharacters.length > 0 || !hasPlaceholder) {
       setReplacedCharacters(sanitized.replacedCharacters);
     }
