@@ -12,21 +12,20 @@ export const detailStrings = {
   sensorDetail: {
     noKit: 'Connect to see this sensor’s readings as a chart.',
     notOnKit: 'This kit doesn’t report this sensor. Its guide shows the part.',
-    noReading: 'The kit gets nothing from this sensor.',
     updated: 'Updated ',
     pause: 'Pause',
     resume: 'Resume',
-    pausedAt: (time: string) => `Paused · read at ${time}`,
-    readAt: (time: string) => `Read at ${time}`,
+    describePausedTime: (time: string) => `Paused · read at ${time}`,
+    describeReadTime: (time: string) => `Read at ${time}`,
     formatTime: (ts: number) => new Date(ts).toLocaleTimeString('en-GB'),
-    chart: (name: string) => `${name} chart`,
+    formatChartLabel: (name: string) => `${name} chart`,
     chartHint: 'Steps through the readings and pauses the chart',
     latestSample: 'Latest reading',
-    sample: (value: string, time: string) => `${value} at ${time}`,
+    describeSample: (value: string, time: string) => `${value} at ${time}`,
     emptyChart: 'No readings to draw yet',
     dragHint: 'Drag across the chart to read a point',
     liveAxis: {end: 'now', suffix: 'ago'},
-    heldAxis: {end: 'latest', suffix: 'before'},
+    pastAxis: {end: 'latest', suffix: 'before'},
     seconds: 's',
     minutes: 'min',
     lowest: 'Lowest',
@@ -43,21 +42,16 @@ export const detailStrings = {
       '==': 'exactly',
       '!=': 'not',
     } satisfies Record<Operator, string>,
-    when: (condition: string) => `When it’s ${condition}`,
-    thresholdGroup: (count: number, lowest: string, highest: string) =>
+    describeRule: (condition: string, isEnabled: boolean) =>
+      `When it’s ${condition}${isEnabled ? '' : ' · rule is off'}`,
+    describeThresholdGroup: (count: number, lowest: string, highest: string) =>
       `${count} limits · ${lowest === highest ? lowest : `${lowest} to ${highest}`}`,
     thresholdArrows: {above: '↑ ', inside: '', below: '↓ '},
-    thresholdNotes: {
-      above: 'higher than the chart shows',
-      inside: '',
-      below: 'lower than the chart shows',
-    },
-    ruleDisabled: 'rule is off',
     rulesSection: 'Rules that use this sensor',
-    guide: (name: string) => `${name} guide`,
+    formatGuideTitle: (name: string) => `${name} guide`,
     guideDetail: 'Wiring, pins and how it works',
     newRule: 'Make a rule with this sensor',
-    ruleLimit: (limit: number) =>
+    describeRuleLimit: (limit: number) =>
       `The kit already has ${limit} rules. Delete one first.`,
   },
 

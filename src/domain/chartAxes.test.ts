@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import {createSamples} from '../../test/helpers/samples';
 import {
-  computeTimeAxis,
+  computeTimeSpanMs,
   computeValueAxis,
   filterRecentSamples,
   findNearestSampleIndex,
+  listTickAgesMs,
+  listValueTicks,
 } from './chartAxes';
 
 describe('computeValueAxis', () => {
@@ -16,9 +18,9 @@ describe('computeValueAxis', () => {
     ['negative values', 'probeTemp', [-17.5, 4], [-20, -15, -10, -5, 0, 5]],
     ['a wide range', 'gas', [310, 3900], [0, 1000, 2000, 3000, 4000]],
   ])('has round ticks for %s', (_name, key, values, expectedTicks) => {
-    expect(computeValueAxis(key, createSamples(values), []).ticks).toEqual(
-      expectedTicks,
-    );
+    expect(
+      listValueTicks(computeValueAxis(key, createSamples(values), [])),
+    ).toEqual(expectedTicks);
   });
 
   test('extends to a near threshold', () => {
@@ -39,29 +41,34 @@ describe('computeValueAxis', () => {
 
         expect(axis.min).toBeLessThanOrEqual(Math.min(...values));
         expect(axis.max).toBeGreaterThanOrEqual(Math.max(...values));
-        expect(axis.ticks.length).toBeGreaterThanOrEqual(2);
-        expect(axis.ticks.length).toBeLessThanOrEqual(7);
+        expect(listValueTicks(axis).length).toBeGreaterThanOrEqual(2);
+        expect(listValueTicks(axis).length).toBeLessThanOrEqual(7);
       }),
       {seed: 1},
     );
   });
 });
 
-describe('computeTimeAxis', () => {
-  test('spans 60 s until the samples cover more', () => {
-    expect(computeTimeAxis(createSamples([1, 2]))).toEqual({
-      endTs: 1000,
-      spanMs: 60_000,
-      tickAgesMs: [0, 20_000, 40_000, 60_000],
-    });
-  });
+describe('the time axis', () => {
+  test.each([
+    [2, 1000, 60_000],
+    [60, 1020, 70_000],
+    [60, 1100, 70_000],
+    [60, 5000, 300_000],
+  ])(
+    'of %i samples %i ms apart spans %i ms',
+    (sampleCount, spacingMs, expectedSpanMs) => {
+      const samples = createSamples(Array(sampleCount).fill(1), spacingMs);
 
-  test('spans the real duration of 60 samples that are 5 s apart', () => {
-    expect(computeTimeAxis(createSamples(Array(60).fill(1), 5000))).toEqual({
-      endTs: 295_000,
-      spanMs: 295_000,
-      tickAgesMs: [0, 120_000, 240_000],
-    });
+      expect(computeTimeSpanMs(samples)).toBe(expectedSpanMs);
+    },
+  );
+
+  test.each([
+    [60_000, [0, 20_000, 40_000, 60_000]],
+    [300_000, [0, 120_000, 240_000]],
+  ])('of %i ms has ticks at %j', (spanMs, expectedAgesMs) => {
+    expect(listTickAgesMs(spanMs)).toEqual(expectedAgesMs);
   });
 });
 

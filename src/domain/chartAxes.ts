@@ -1,10 +1,7 @@
 import {computeChartRange, type Sample, type ValueRange} from './history';
 import type {SensorKey} from './sensors';
 
-export type ValueAxis = ValueRange & {ticks: number[]};
-
-/** The axis ends at the latest sample. `tickAgesMs` count back from there. */
-export type TimeAxis = {endTs: number; spanMs: number; tickAgesMs: number[]};
+export type ValueAxis = ValueRange & {step: number};
 
 const MAX_VALUE_INTERVAL_COUNT = 5;
 /** Keeps a floating-point error from adding a tick. */
@@ -12,6 +9,8 @@ const TICK_TOLERANCE = 1e-9;
 
 const MIN_TIME_SPAN_MS = 60_000;
 const MAX_TIME_SPAN_MS = 600_000;
+/** Keeps the axis still while the spacing of the polls varies. */
+const TIME_SPAN_INCREMENT_MS = 10_000;
 const MAX_TIME_TICK_COUNT = 4;
 const TIME_STEPS_MS = [20_000, 30_000, 60_000, 120_000, 300_000];
 
@@ -19,6 +18,10 @@ const TIME_STEPS_MS = [20_000, 30_000, 60_000, 120_000, 300_000];
 function computeRoundStep(minStep: number): number {
   const power = 10 ** Math.floor(Math.log10(minStep));
   return power * ([1, 2, 5].find(factor => factor * power >= minStep) ?? 10);
+}
+
+function computeTick(index: number, step: number): number {
+  return Number((index * step).toPrecision(12));
 }
 
 /**
@@ -40,14 +43,19 @@ export function computeValueAxis(
   const step = computeRoundStep((highest - lowest) / MAX_VALUE_INTERVAL_COUNT);
   const firstIndex = Math.floor(lowest / step + TICK_TOLERANCE);
   const lastIndex = Math.ceil(highest / step - TICK_TOLERANCE);
-  const getTick = (index: number) => Number((index * step).toPrecision(12));
   return {
-    min: getTick(firstIndex),
-    max: getTick(lastIndex),
-    ticks: Array.from({length: lastIndex - firstIndex + 1}, (_, offset) =>
-      getTick(firstIndex + offset),
-    ),
+    min: computeTick(firstIndex, step),
+    max: computeTick(lastIndex, step),
+    step,
   };
+}
+
+export function listValueTicks({min, max, step}: ValueAxis): number[] {
+  const firstIndex = Math.round(min / step);
+  const tickCount = Math.round(max / step) - firstIndex + 1;
+  return Array.from({length: tickCount}, (_, offset) =>
+    computeTick(firstIndex + offset, step),
+  );
 }
 
 /** Drops the samples from before a long interruption or a clock change, which would compress the rest into a line. */
@@ -58,16 +66,23 @@ export function filterRecentSamples(samples: readonly Sample[]): Sample[] {
   );
 }
 
-export function computeTimeAxis(samples: readonly Sample[]): TimeAxis {
-  const endTs = samples.at(-1)?.ts ?? 0;
-  const spanMs = Math.max(endTs - (samples[0]?.ts ?? 0), MIN_TIME_SPAN_MS);
+/** Returns the length of the time axis, which ends at the latest sample. */
+export function computeTimeSpanMs(samples: readonly Sample[]): number {
+  const durationMs = (samples.at(-1)?.ts ?? 0) - (samples[0]?.ts ?? 0);
+  return Math.max(
+    Math.ceil(durationMs / TIME_SPAN_INCREMENT_MS) * TIME_SPAN_INCREMENT_MS,
+    MIN_TIME_SPAN_MS,
+  );
+}
+
+/** Returns the ticks of the time axis, as ages before the latest sample. */
+export function listTickAgesMs(spanMs: number): number[] {
   const stepMs =
     TIME_STEPS_MS.find(step => spanMs / step < MAX_TIME_TICK_COUNT) ?? spanMs;
-  const tickAgesMs = Array.from(
+  return Array.from(
     {length: Math.floor(spanMs / stepMs) + 1},
     (_, index) => index * stepMs,
   );
-  return {endTs, spanMs, tickAgesMs};
 }
 
 /** Returns the index of the sample that is closest in time to `ts`, or -1 without samples. */

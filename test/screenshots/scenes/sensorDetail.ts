@@ -88,6 +88,15 @@ export const scenes = [
     },
   },
   {
+    name: 'sensor-detail-no-kit',
+    async arrange({tap, waitForText}) {
+      await tap('connect-guides-row');
+      await tap('guide-row-ldr');
+      await tap('related-card-row-light');
+      await waitForText('readings as a chart');
+    },
+  },
+  {
     name: 'sensor-detail-not-on-kit',
     async arrange(session) {
       await openSensor(session, 'gas');

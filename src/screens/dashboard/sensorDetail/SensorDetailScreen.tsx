@@ -9,15 +9,17 @@ import {
   ScreenHeader,
   ScrollColumn,
 } from 'components';
+import {listThresholds} from 'domain/chartThresholds';
 import {MAX_RULE_COUNT} from 'domain/rules';
 import {SENSORS, type SensorKey} from 'domain/sensors';
 import {useAppSelector, useLivePolling} from 'hooks';
 import {NoKitState, ReconnectingBanner} from 'screens/shared/connectionStates';
 import {selectHasKit, selectIsKitReachable} from 'store/connectionSlice';
-import {selectIsKitFull} from 'store/rulesSlice';
+import {selectIsKitFull, selectRuleEntries} from 'store/rulesSlice';
 import {selectSensorStatus} from 'store/sensorStatus';
 import {strings} from 'strings';
 import {SensorHistory} from './sensorHistory';
+import {ThresholdList} from './thresholdList';
 
 const text = strings.sensorDetail;
 const MAX_CHART_WIDTH = 900;
@@ -29,6 +31,8 @@ function SensorContent({sensorKey}: Params) {
   const status = useAppSelector(state => selectSensorStatus(state, sensorKey));
   const isReachable = useAppSelector(selectIsKitReachable);
   const isKitFull = useAppSelector(selectIsKitFull);
+  const ruleEntries = useAppSelector(selectRuleEntries);
+  const thresholds = listThresholds(ruleEntries ?? [], sensorKey);
   const {icon, guideId} = SENSORS[sensorKey];
   const openGuide = () => navigation.navigate('Guide', {guideId});
 
@@ -45,20 +49,21 @@ function SensorContent({sensorKey}: Params) {
 
   // The banner is below the chart, so a reading that comes and goes does not move it.
   return (
-    <SensorHistory sensorKey={sensorKey}>
+    <>
+      <SensorHistory sensorKey={sensorKey} thresholds={thresholds} />
       {status === 'noReading' && (
         <Banner
           tone="warning"
           icon="alert-outline"
           action={{title: strings.readings.checkWiring, onPress: openGuide}}>
-          {text.noReading}
+          {strings.guide.noReading}
         </Banner>
       )}
       <ListGroup>
         <ListRow
           testID="detail-guide-row"
           icon="book-open-variant"
-          title={text.guide(strings.cardNames[sensorKey])}
+          title={text.formatGuideTitle(strings.cardNames[sensorKey])}
           subtitle={text.guideDetail}
           onPress={openGuide}
         />
@@ -66,12 +71,17 @@ function SensorContent({sensorKey}: Params) {
           testID="detail-new-rule-row"
           icon="plus-circle-outline"
           title={text.newRule}
-          subtitle={isKitFull ? text.ruleLimit(MAX_RULE_COUNT) : undefined}
+          subtitle={
+            isKitFull ? text.describeRuleLimit(MAX_RULE_COUNT) : undefined
+          }
           disabled={isKitFull || !isReachable}
           onPress={() => navigation.navigate('RuleEditor', {sensorKey})}
         />
       </ListGroup>
-    </SensorHistory>
+      {thresholds.length > 0 && (
+        <ThresholdList sensorKey={sensorKey} thresholds={thresholds} />
+      )}
+    </>
   );
 }
 

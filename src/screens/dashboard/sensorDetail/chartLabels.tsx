@@ -1,22 +1,26 @@
 import {StyleSheet, View, type TextProps} from 'react-native';
 import {CaptionText, type TextTone} from 'components';
 import {useAppTheme} from 'contexts';
-import type {TimeAxis, ValueAxis} from 'domain/chartAxes';
+import {listTickAgesMs} from 'domain/chartAxes';
 import {
   getThresholdPosition,
   groupThresholds,
   type Threshold,
   type ThresholdGroup,
 } from 'domain/chartThresholds';
+import type {ValueRange} from 'domain/history';
+import {getSensorUnit} from 'domain/readings';
 import {formatThreshold} from 'domain/ruleSentence';
 import type {SensorKey} from 'domain/sensors';
 import {strings} from 'strings';
 import {truncateText} from 'tools';
 import {
+  createChartGeometry,
   LABEL_FONT_SIZE,
   LABEL_LINE_HEIGHT,
   MAX_LABEL_SCALE,
   type ChartGeometry,
+  type ChartScale,
 } from './chartGeometry';
 import {describeThreshold} from './sampleText';
 
@@ -25,8 +29,6 @@ const text = strings.sensorDetail;
 const TIME_LABEL_WIDTH = 120;
 /** Leaves room for the condition after the name on a 320 pt screen. */
 const MAX_LABEL_NAME_LENGTH = 16;
-
-export type ValueTick = {value: number; label: string};
 
 // Labels are native text rather than SVG text, so they follow the system font and its scale.
 function ChartLabel({style, ...props}: TextProps & {tone?: TextTone}) {
@@ -42,18 +44,17 @@ function ChartLabel({style, ...props}: TextProps & {tone?: TextTone}) {
 
 type ValueLabelsProps = {
   geometry: ChartGeometry;
-  ticks: ValueTick[];
   unit: string;
 };
 
-export function ValueLabels({geometry, ticks, unit}: ValueLabelsProps) {
-  const {getY, labelHeight, valueLabelWidth: width} = geometry;
+function ValueLabels({geometry, unit}: ValueLabelsProps) {
+  const {getY, labelHeight, valueTicks, valueLabelWidth: width} = geometry;
   return (
     <>
       <ChartLabel style={[styles.valueLabel, styles.unit, {width}]}>
         {unit}
       </ChartLabel>
-      {ticks.map(({value, label}) => (
+      {valueTicks.map(({value, label}) => (
         <ChartLabel
           key={value}
           style={[
@@ -76,14 +77,14 @@ function formatTickAge(ageMs: number): string {
 
 type TimeLabelsProps = {
   geometry: ChartGeometry;
-  axis: TimeAxis;
+  spanMs: number;
   /** Whether the latest sample is the present value. */
   isLive: boolean;
 };
 
-export function TimeLabels({geometry, axis, isLive}: TimeLabelsProps) {
-  const {end, suffix} = isLive ? text.liveAxis : text.heldAxis;
-  const pastAgesMs = axis.tickAgesMs.slice(1);
+function TimeLabels({geometry, spanMs, isLive}: TimeLabelsProps) {
+  const {end, suffix} = isLive ? text.liveAxis : text.pastAxis;
+  const pastAgesMs = listTickAgesMs(spanMs).slice(1);
   return (
     <>
       {pastAgesMs.map(ageMs => (
@@ -91,7 +92,7 @@ export function TimeLabels({geometry, axis, isLive}: TimeLabelsProps) {
           key={ageMs}
           style={[
             styles.timeLabel,
-            {left: geometry.getX(axis.endTs - ageMs) - TIME_LABEL_WIDTH / 2},
+            {left: geometry.getX(ageMs) - TIME_LABEL_WIDTH / 2},
           ]}>
           {formatTickAge(ageMs)}
           {ageMs === pastAgesMs.at(-1) && ` ${suffix}`}
@@ -105,7 +106,7 @@ export function TimeLabels({geometry, axis, isLive}: TimeLabelsProps) {
 function describeGroup(
   sensorKey: SensorKey,
   {thresholds}: ThresholdGroup,
-  axis: ValueAxis,
+  axis: ValueRange,
 ): string {
   const [highest] = thresholds;
   const lowest = thresholds.at(-1) ?? highest;
@@ -116,7 +117,7 @@ function describeGroup(
   return thresholds.length === 1
     ? `${arrow}${name} · ${describeThreshold(sensorKey, highest)}`
     : arrow +
-        text.thresholdGroup(
+        text.describeThresholdGroup(
           thresholds.length,
           formatThreshold(sensorKey, Number(lowest.value)),
           formatThreshold(sensorKey, Number(highest.value)),
@@ -126,12 +127,12 @@ function describeGroup(
 type ThresholdLabelsProps = {
   sensorKey: SensorKey;
   geometry: ChartGeometry;
-  axis: ValueAxis;
+  axis: ValueRange;
   thresholds: Threshold[];
 };
 
 /** A label sits above its line. That of a threshold outside the axis sits at the nearer edge, with an arrow. */
-export function ThresholdLabels({
+function ThresholdLabels({
   sensorKey,
   geometry,
   axis,
@@ -152,6 +153,45 @@ export function ThresholdLabels({
         </ChartLabel>
       </View>
     ),
+  );
+}
+
+type Props = ChartScale & {thresholds: Threshold[]; isLive: boolean};
+
+/** Every text on a chart. It takes no samples, so it renders only when an axis or a rule changes. */
+export function ChartLabels({
+  sensorKey,
+  min,
+  max,
+  step,
+  spanMs,
+  width,
+  height,
+  fontScale,
+  thresholds,
+  isLive,
+}: Props) {
+  const geometry = createChartGeometry({
+    sensorKey,
+    min,
+    max,
+    step,
+    spanMs,
+    width,
+    height,
+    fontScale,
+  });
+  return (
+    <>
+      <ValueLabels geometry={geometry} unit={getSensorUnit(sensorKey)} />
+      <TimeLabels geometry={geometry} spanMs={spanMs} isLive={isLive} />
+      <ThresholdLabels
+        sensorKey={sensorKey}
+        geometry={geometry}
+        axis={{min, max}}
+        thresholds={thresholds}
+      />
+    </>
   );
 }
 

@@ -1,52 +1,59 @@
 import Svg, {Circle, Line, Path} from 'react-native-svg';
 import {useAppTheme} from 'contexts';
-import type {Sample} from 'domain/history';
+import {listTickAgesMs} from 'domain/chartAxes';
+import {getThresholdPosition, type Threshold} from 'domain/chartThresholds';
+import {isMeasuredSample, type Sample} from 'domain/history';
+import {SENSORS} from 'domain/sensors';
 import {buildTracePaths} from 'domain/tracePaths';
-import type {ChartGeometry} from './chartGeometry';
+import {createChartGeometry, type ChartScale} from './chartGeometry';
 
 const TIME_TICK_LENGTH = 4;
 
 type Props = {
-  geometry: ChartGeometry;
+  scale: ChartScale;
   samples: readonly Sample[];
   selectedSample: Sample | undefined;
-  valueTicks: number[];
-  timeTicks: number[];
-  thresholdValues: number[];
-  isStepped: boolean;
+  thresholds: Threshold[];
   color: string;
 };
 
 /** The grid, threshold lines, trace and cursor of a chart. It fills its parent. */
 export function ChartPlot({
-  geometry,
+  scale,
   samples,
   selectedSample,
-  valueTicks,
-  timeTicks,
-  thresholdValues,
-  isStepped,
+  thresholds,
   color,
 }: Props) {
   const {colors} = useAppTheme();
-  const {left, right, top, bottom, getX, getY} = geometry;
+  const geometry = createChartGeometry(scale);
+  const {left, right, top, bottom, getY} = geometry;
+  const endTs = samples.at(-1)?.ts ?? 0;
+  const getSampleX = ({ts}: Sample) => geometry.getX(endTs - ts);
+  // Without a value, the grid would run through the message that replaces the trace.
+  const gridValues = samples.some(isMeasuredSample)
+    ? geometry.valueTicks.map(({value}) => value)
+    : [scale.min];
+  const thresholdValues = thresholds
+    .filter(threshold => getThresholdPosition(threshold, scale) === 'inside')
+    .map(({value}) => Number(value));
   const buildLevelPath = (values: number[]) =>
     values.map(value => `M${left} ${getY(value)}H${right}`).join('');
-  const timeTickPath = timeTicks
-    .map(ts => `M${getX(ts)} ${bottom}v${TIME_TICK_LENGTH}`)
+  const timeTickPath = listTickAgesMs(scale.spanMs)
+    .map(ageMs => `M${geometry.getX(ageMs)} ${bottom}v${TIME_TICK_LENGTH}`)
     .join('');
   const {line, area} = buildTracePaths(samples, {
-    getX: ({ts}) => getX(ts),
+    getX: getSampleX,
     getY,
     baselineY: getY(0),
-    isStepped,
+    isStepped: SENSORS[scale.sensorKey].kind === 'boolean',
   });
   const markedSample = selectedSample ?? samples.at(-1);
 
   return (
     <Svg width="100%" height="100%">
       <Path
-        d={buildLevelPath(valueTicks) + timeTickPath}
+        d={buildLevelPath(gridValues) + timeTickPath}
         stroke={colors.border}
       />
       <Path d={area} fill={color} fillOpacity={0.14} />
@@ -68,8 +75,8 @@ export function ChartPlot({
       />
       {selectedSample && (
         <Line
-          x1={getX(selectedSample.ts)}
-          x2={getX(selectedSample.ts)}
+          x1={getSampleX(selectedSample)}
+          x2={getSampleX(selectedSample)}
           y1={top}
           y2={bottom}
           stroke={colors.mutedText}
@@ -78,7 +85,7 @@ export function ChartPlot({
       )}
       {markedSample && markedSample.value !== null && (
         <Circle
-          cx={getX(markedSample.ts)}
+          cx={getSampleX(markedSample)}
           cy={getY(markedSample.value)}
           r={selectedSample ? 7 : 5}
           fill={color}

@@ -16,12 +16,15 @@ type Props = {sensorKey: SensorKey; cursor: SampleCursor; isMuted: boolean};
 /** The selected or else the latest sample, when it was read, and Pause. */
 export function SampleHeadline({sensorKey, cursor, isMuted}: Props) {
   const {fontScale} = useWindowDimensions();
-  const {isPaused, isHeld} = cursor;
+  const {isPaused, isFrozen, togglePause} = cursor;
   const sample = cursor.selectedSample ?? cursor.samples.at(-1);
+  const hasSample = sample !== undefined;
   const value = sample?.value ?? null;
   const isNumber = value !== null && SENSORS[sensorKey].kind === 'number';
-  const missingText = strings.readings[sample ? 'noReading' : 'waiting'];
-  const describeTime = isPaused ? text.pausedAt : text.readAt;
+  const missingText = strings.readings[hasSample ? 'noReading' : 'waiting'];
+  const describeTime = isPaused
+    ? text.describePausedTime
+    : text.describeReadTime;
 
   return (
     <View style={styles.row}>
@@ -46,8 +49,8 @@ export function SampleHeadline({sensorKey, cursor, isMuted}: Props) {
           )}
         </FigureText>
         <CaptionText testID="detail-age" style={styles.age}>
-          {sample && isHeld && describeTime(text.formatTime(sample.ts))}
-          {sample && !isHeld && (
+          {sample && isFrozen && describeTime(text.formatTime(sample.ts))}
+          {sample && !isFrozen && (
             <>
               {text.updated}
               <ReadingAge freshText={strings.describeAge(0)} />
@@ -60,8 +63,8 @@ export function SampleHeadline({sensorKey, cursor, isMuted}: Props) {
         variant={isPaused ? 'primary' : 'secondary'}
         icon={isPaused ? 'play' : 'pause'}
         title={isPaused ? text.resume : text.pause}
-        disabled={!sample}
-        onPress={cursor.togglePause}
+        disabled={!hasSample}
+        onPress={togglePause}
       />
     </View>
   );

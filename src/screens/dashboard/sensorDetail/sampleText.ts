@@ -9,7 +9,7 @@ const text = strings.sensorDetail;
 
 /** Returns "23.4 °C at 14:03:22". */
 export function describeSample(key: SensorKey, {ts, value}: Sample): string {
-  return text.sample(
+  return text.describeSample(
     value === null
       ? strings.readings.noReading
       : formatReadingWithUnit(key, value),

@@ -3,20 +3,19 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {BodyText} from 'components';
 import {
-  computeTimeAxis,
+  computeTimeSpanMs,
+  computeValueAxis,
   findNearestSampleIndex,
-  type ValueAxis,
 } from 'domain/chartAxes';
-import {getThresholdPosition, type Threshold} from 'domain/chartThresholds';
+import type {Threshold} from 'domain/chartThresholds';
 import {isMeasuredSample} from 'domain/history';
-import {formatReading, getSensorUnit} from 'domain/readings';
 import {SENSORS, type SensorKey} from 'domain/sensors';
 import {useAppSelector} from 'hooks';
 import {selectAreReadingsFresh} from 'store/readingsSlice';
 import {strings} from 'strings';
 import {clamp} from 'tools';
 import {createChartGeometry} from './chartGeometry';
-import {ThresholdLabels, TimeLabels, ValueLabels} from './chartLabels';
+import {ChartLabels} from './chartLabels';
 import {ChartPlot} from './chartPlot';
 import {describeSample} from './sampleText';
 import type {SampleCursor} from './useSampleCursor';
@@ -25,24 +24,17 @@ const text = strings.sensorDetail;
 
 /** A touch that first moves this far horizontally reads samples; vertically, it scrolls the page. */
 const DRAG_SLOP = 6;
-const MIN_VALUE_LABEL_LENGTH = 3;
+const NO_THRESHOLDS: Threshold[] = [];
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 type Props = {
   sensorKey: SensorKey;
   cursor: SampleCursor;
-  valueAxis: ValueAxis;
   thresholds: Threshold[];
   color: string;
 };
 
-export function SensorChart({
-  sensorKey,
-  cursor,
-  valueAxis,
-  thresholds,
-  color,
-}: Props) {
+export function SensorChart({sensorKey, cursor, thresholds, color}: Props) {
   const {height: windowHeight, fontScale} = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const isFresh = useAppSelector(selectAreReadingsFresh);
@@ -51,25 +43,23 @@ export function SensorChart({
   const hasValues = samples.some(isMeasuredSample);
   const height = clamp(windowHeight * (isBoolean ? 0.22 : 0.33), 180, 440);
 
-  const valueTicks = isBoolean ? [0, 1] : valueAxis.ticks;
-  const labeledTicks = valueTicks.map(value => ({
-    value,
-    label: isBoolean ? formatReading(sensorKey, value) : String(value),
-  }));
-  const valueLabelLength = Math.max(
-    MIN_VALUE_LABEL_LENGTH,
-    ...labeledTicks.map(({label}) => label.length),
-  );
-  const timeAxis = computeTimeAxis(samples);
-  const geometry = createChartGeometry(
-    {width, height, fontScale, valueLabelLength},
-    valueAxis,
-    timeAxis,
-  );
-  const drawnThresholds = isBoolean ? [] : thresholds;
+  const drawnThresholds = isBoolean ? NO_THRESHOLDS : thresholds;
+  const thresholdValues = drawnThresholds.map(({value}) => Number(value));
+  const scale = {
+    ...computeValueAxis(sensorKey, samples, thresholdValues),
+    spanMs: computeTimeSpanMs(samples),
+    sensorKey,
+    width,
+    height,
+    fontScale,
+  };
 
-  const selectSampleAt = ({x}: {x: number}) =>
-    cursor.selectSample(findNearestSampleIndex(samples, geometry.getTs(x)));
+  function selectSampleAt({x}: {x: number}) {
+    const ageMs = createChartGeometry(scale).getAgeMs(x);
+    const endTs = samples.at(-1)?.ts ?? 0;
+    cursor.selectSample(findNearestSampleIndex(samples, endTs - ageMs));
+  }
+
   const dragGesture = Gesture.Pan()
     .withTestId('chart-drag')
     .runOnJS(true)
@@ -87,7 +77,7 @@ export function SensorChart({
         accessible
         // iOS gives the adjustable trait to this value only, not to role="slider".
         accessibilityRole="adjustable"
-        aria-label={text.chart(strings.cardNames[sensorKey])}
+        aria-label={text.formatChartLabel(strings.cardNames[sensorKey])}
         accessibilityHint={text.chartHint}
         aria-disabled={!hasValues}
         aria-valuemin={0}
@@ -110,35 +100,16 @@ export function SensorChart({
         {width > 0 && (
           <View style={[StyleSheet.absoluteFill, styles.drawing]}>
             <ChartPlot
-              geometry={geometry}
+              scale={scale}
               samples={samples}
               selectedSample={selectedSample}
-              valueTicks={hasValues ? valueTicks : [valueAxis.min]}
-              timeTicks={timeAxis.tickAgesMs.map(age => timeAxis.endTs - age)}
-              thresholdValues={drawnThresholds
-                .filter(
-                  threshold =>
-                    getThresholdPosition(threshold, valueAxis) === 'inside',
-                )
-                .map(({value}) => Number(value))}
-              isStepped={isBoolean}
+              thresholds={drawnThresholds}
               color={color}
             />
-            <ValueLabels
-              geometry={geometry}
-              ticks={labeledTicks}
-              unit={getSensorUnit(sensorKey)}
-            />
-            <TimeLabels
-              geometry={geometry}
-              axis={timeAxis}
-              isLive={isFresh && !cursor.isPaused}
-            />
-            <ThresholdLabels
-              sensorKey={sensorKey}
-              geometry={geometry}
-              axis={valueAxis}
+            <ChartLabels
+              {...scale}
               thresholds={drawnThresholds}
+              isLive={isFresh && !cursor.isPaused}
             />
           </View>
         )}

@@ -40,6 +40,20 @@ function listBooleanStatistics({sensorKey, samples}: Props): Statistic[] {
   ];
 }
 
+function StatisticFigure({label, value, unit}: Statistic) {
+  return (
+    <View accessible style={styles.statistic}>
+      <CaptionText>{label}</CaptionText>
+      <FigureText style={styles.value}>
+        {value ?? strings.common.noValue}
+        {value !== null && unit !== '' && (
+          <CaptionText style={styles.unit}>{` ${unit}`}</CaptionText>
+        )}
+      </FigureText>
+    </View>
+  );
+}
+
 export function SummaryCard(props: Props) {
   const statistics =
     SENSORS[props.sensorKey].kind === 'boolean'
@@ -47,16 +61,8 @@ export function SummaryCard(props: Props) {
       : listNumericStatistics(props);
   return (
     <Card testID="sample-summary" style={styles.card}>
-      {statistics.map(({label, value, unit}) => (
-        <View key={label} accessible style={styles.statistic}>
-          <CaptionText>{label}</CaptionText>
-          <FigureText style={styles.value}>
-            {value ?? strings.common.noValue}
-            {value !== null && unit !== '' && (
-              <CaptionText style={styles.unit}>{` ${unit}`}</CaptionText>
-            )}
-          </FigureText>
-        </View>
+      {statistics.map(statistic => (
+        <StatisticFigure key={statistic.label} {...statistic} />
       ))}
     </Card>
   );
