@@ -28,13 +28,14 @@ export const guideStrings = {
     howItWorks: 'How it works',
     safety: 'Stay safe',
     notWorking: 'Not working?',
-    mistakeCount: (count: number) => `${count} common mistakes to check`,
+    describeMistakeCount: (count: number) =>
+      `${count} common mistakes to check`,
     check: 'Check',
     firstCheck:
       'Unplug the power and compare each wire with the diagram. Then look for these.',
     noReading: 'The kit gets no reading from this sensor.',
     next: 'What next?',
-    relatedCard: (name: string) => `${name} card`,
+    formatCardTitle: (name: string) => `${name} card`,
     sensorCardDetail: 'See its live chart',
     outputCardDetail: 'Control it from the Dashboard',
     setupLinks: {
@@ -51,7 +52,7 @@ export const guideStrings = {
         subtitle: 'Let the knob control an output',
       },
     },
-    project: (name: string) => `Project: ${name}`,
+    formatProjectTitle: (name: string) => `Project: ${name}`,
     needsInternet: 'A web page, so it needs the internet',
   },
 
@@ -67,13 +68,13 @@ export const guideStrings = {
     start: 'Start test',
     restart: 'Test again',
     stop: 'Stop test',
-    restStep: (prompt: string) => `${prompt} Then start the test.`,
-    actionStep: (prompt: string) => `Wait for “Go!”. ${prompt}`,
+    describeRestStep: (prompt: string) => `${prompt} Then start the test.`,
+    describeActionStep: (prompt: string) => `Wait for “Go!”. ${prompt}`,
     measuringBaseline: 'Wait a moment. Measuring the resting value…',
     awaitingResponse: 'Go! Do step 2 now.',
-    responded: (baseline: string, response: string) =>
+    describeResponse: (baseline: string, response: string) =>
       `It responds! It went from ${baseline} to ${response}.`,
-    reversed: (baseline: string, response: string) =>
+    describeReversal: (baseline: string, response: string) =>
       `It went the wrong way, from ${baseline} to ${response}.`,
     unsteady: 'The value won’t stay still. A wire may be loose.',
     alreadyActive: 'It was triggered before you did anything.',
@@ -89,25 +90,28 @@ export const guideStrings = {
     previousStep: 'Previous step',
     nextStep: 'Next step',
     finishSteps: 'Finish and show all the wires',
-    stepCount: (count: number) => `${count} steps`,
-    stepNumber: (number: number, count: number) => `Step ${number} of ${count}`,
+    formatStepCount: (count: number) => `${count} steps`,
+    formatStepNumber: (number: number, count: number) =>
+      `Step ${number} of ${count}`,
     overviewTitle: 'Go wire by wire',
     overview:
-      'Unplug the power before you touch a wire. Wires join at a dot, but not where one hops over another.',
-    diagramLabel: (description: string) => `Wiring diagram. ${description}`,
+      'Unplug the power first. Wires join at a dot, but not where one hops over another. If your kit’s labels differ, follow them.',
+    describeDiagram: (description: string) => `Wiring diagram. ${description}`,
     boardLabel: 'ESP32',
 
-    join: (start: string, end: string) => `Join ${start} to ${end}.`,
-    fitPart: (part: string, start: string, end: string) =>
+    describeWire: (start: string, end: string) => `Join ${start} to ${end}.`,
+    describePartStep: (part: string, start: string, end: string) =>
       `Fit the ${part} between ${start} and ${end}.`,
-    boardPin: (pin: string) => `${pin} on the board`,
-    partPin: (noun: string, pin: string) => `the ${noun}’s ${pin} pin`,
-    wireOf: (pin: string) => `the ${pin} wire`,
-    through: (parts: string[]) => `Through the ${parts.join(' and the ')}`,
-    resistor: (resistance: string) => `${resistance} resistor`,
-    counted: (name: string, count: number) =>
+    describeBoardPin: (pin: string) => `${pin} on the board`,
+    describePartPin: (noun: string, pin: string) => `the ${noun}’s ${pin} pin`,
+    describeJunction: (pin: string) => `the ${pin} wire`,
+    describeRoute: (parts: string[]) =>
+      `Through the ${parts.join(' and the ')}`,
+    describeResistor: (resistance: string) => `${resistance} resistor`,
+    formatPartCount: (name: string, count: number) =>
       count > 1 ? `${name} × ${count}` : name,
-    stripes: (colors: string[]) => `With 4 stripes: ${colors.join(', ')}, gold`,
+    describeBands: (colors: string[]) =>
+      `With 4 stripes: ${colors.join(', ')}, gold`,
 
     parts: {
       diode: {

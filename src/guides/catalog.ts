@@ -81,19 +81,27 @@ function splitSearchWords(text: string): string[] {
     .filter(word => word !== '');
 }
 
+/** Each term loses its separators, so that "hcsr04" finds "HC-SR04". */
+function listSearchTerms(guideId: GuideId): string[] {
+  const {title, partName, keywords, wiring} = GUIDES[guideId];
+  return [
+    title,
+    partName,
+    ...keywords.split(' '),
+    ...listRelatedCards(guideId).map(cardId => strings.cardNames[cardId]),
+    ...listGpioPins(wiring),
+  ].map(term => splitSearchWords(term).join(''));
+}
+
+const SEARCH_INDEX = GUIDE_IDS.map(guideId => ({
+  guideId,
+  searchText: listSearchTerms(guideId).join(' '),
+}));
+
 /** Returns the guides that match every word of `query`, ignoring case, spaces and hyphens. */
 export function searchGuides(query: string): GuideId[] {
   const queryWords = splitSearchWords(query);
-  return GUIDE_IDS.filter(guideId => {
-    const {title, partName, keywords, wiring} = GUIDES[guideId];
-    // Each term loses its separators, so that "hcsr04" finds "HC-SR04".
-    const terms = [
-      title,
-      partName,
-      ...keywords.split(' '),
-      ...listRelatedCards(guideId).map(cardId => strings.cardNames[cardId]),
-      ...listGpioPins(wiring),
-    ].map(term => splitSearchWords(term).join(''));
-    return queryWords.every(word => terms.some(term => term.includes(word)));
-  });
+  return SEARCH_INDEX.filter(({searchText}) =>
+    queryWords.every(word => searchText.includes(word)),
+  ).map(({guideId}) => guideId);
 }

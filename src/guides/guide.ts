@@ -12,7 +12,7 @@ export type Guide = {
   image?: PartImage;
   appearance: string;
   howItWorks: string;
-  /** A hazard to read before any wiring. */
+  /** The most serious hazard, which is emphasized above `safetyNotes`. */
   warning?: string;
   safetyNotes: string[];
   commonMistakes: {title: string; fix: string}[];

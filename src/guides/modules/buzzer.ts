@@ -8,10 +8,10 @@ export const buzzer: Guide = {
   appearance:
     'A short black cylinder with a hole and a + on top. Its underside is sealed.',
   howItWorks:
-    'A thin disc inside shakes very fast and pushes the air, which you hear as a beep. An active buzzer does the shaking by itself, always on the same note.\n\nIt can need more power than a signal pin should give, so the board uses a transistor as a switch. A small current into the base lets a bigger one flow from collector to emitter. The diode soaks up the kick when the buzzer stops.',
+    'A thin disc inside shakes very fast and pushes the air, which you hear as a beep. An active buzzer does the shaking by itself, always on the same note.\n\nIt can need more power than a signal pin should give, so the board uses a transistor as a switch. A small current into the base lets a bigger one flow from collector to emitter. The diode is a precaution, as some buzzers give a little electric kick when they stop.',
   safetyNotes: [
-    'Keep it away from ears.',
-    'If you can see a circuit board underneath, it is a passive buzzer. It can overheat in this circuit.',
+    'Peel off its sticker, and keep it away from ears.',
+    'If you can see a circuit board underneath, it is a passive buzzer. Don’t use it, as it can overheat in this circuit.',
   ],
   commonMistakes: [
     {

@@ -12,6 +12,7 @@ export const ds18b20: Guide = {
   warning:
     'Wired backwards, the tube gets very hot. If that happens, don’t touch it. Unplug the USB cable.',
   safetyNotes: [
+    'Wire colours vary, so check the probe’s packet before you add power.',
     'Only the steel tube goes in water. Keep the board and the wire ends dry.',
     'Never use water that could scald you.',
   ],

@@ -14,6 +14,7 @@ export const esp32: Guide = {
   safetyNotes: [
     'Unplug the USB cable before you move any wire.',
     'Never let 5 volts reach a signal pin. It can break the board for good.',
+    'A signal pin can light an LED, but never power a motor or a bare relay from one.',
     'Never join VIN to 3V3, or either of them straight to GND.',
     'Don’t feed VIN from a second supply while the USB cable is in.',
   ],

@@ -28,7 +28,7 @@ export const hcsr04: Guide = {
     },
     {
       title: 'Your kit listens on another pin',
-      fix: 'Some kits read ECHO on D2. Keep both resistors, and move only the wire from RX2 to D2.',
+      fix: 'Some kits read ECHO on D2. Keep both resistors. Take the wire out of RX2 and put it in D2.',
     },
   ],
   wiring: {

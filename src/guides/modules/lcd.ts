@@ -8,7 +8,7 @@ export const lcd: Guide = {
   keywords: '1602 text liquid crystal level shifter backpack',
   appearance: 'A wide screen with a small four-pin board fixed to its back.',
   howItWorks:
-    'The screen has 2 lines of 16 characters, each made of tiny dots. Electricity twists a liquid crystal in each dot, so that it blocks the backlight or lets it through.\n\nThe board sends the text over two wires: SDA carries the letters and SCL beats time. The screen uses 5 volts on those wires and the board uses 3.3, so a level shifter translates between them.',
+    'The screen has 2 lines of 16 characters, each made of tiny dots. Electricity turns a liquid crystal in each dot, so that it blocks the backlight or lets it through.\n\nThe board sends the text over two wires: SDA carries the letters and SCL beats time. The screen uses 5 volts on those wires and the board uses 3.3, so a level shifter translates between them.',
   safetyNotes: [
     'Always use the level shifter, even if a tutorial leaves it out. Without it, 5 volts reaches the board, and resistors can’t do its job.',
   ],

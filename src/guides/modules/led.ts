@@ -10,6 +10,7 @@ export const led: Guide = {
     'A speck of crystal inside glows when electricity flows through it. It flows only one way: in at the long leg (the anode) and out at the short leg (the cathode).\n\nAn LED can’t limit that flow by itself, so the resistor does it. To dim the LED, the board switches it on and off faster than your eyes can follow.',
   safetyNotes: [
     'Always use the resistor. Without it, the LED or the board can burn out.',
+    'Wire it from D12 towards GND, never towards 3V3 or VIN.',
   ],
   commonMistakes: [
     {

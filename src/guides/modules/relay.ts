@@ -13,7 +13,7 @@ export const relay: Guide = {
   warning:
     'Never connect mains electricity, whatever is printed on the relay. Use only batteries or USB, up to 12 V DC and 1 A.',
   safetyNotes: [
-    'This diagram is for a high-level trigger module. A low-level one, wired like this, can damage the board.',
+    'Use a high-level trigger module, or set its H/L jumper to H. A low-level one, wired like this, can damage the board. Ask an adult if you can’t tell.',
     'Never wire a bare relay, without its little board, to the ESP32.',
     'Take the batteries out before you touch the screw terminals.',
   ],
@@ -49,7 +49,7 @@ export const relay: Guide = {
         from: 'module.GND',
         to: 'board.GND',
         color: 'black',
-        tip: 'Go on only with a high-level trigger module. If it has an H/L jumper, set it to H.',
+        tip: 'Go on only with a high-level trigger module.',
       },
       {
         from: 'module.VCC',

@@ -13,7 +13,7 @@ export const servo: Guide = {
     'The servo needs its own 5 V supply. Never join that supply’s + side to the board.',
   safetyNotes: [
     'Keep fingers and hair clear of the arm, and never force or block it.',
-    'Never power it from 3V3 or from a signal pin.',
+    'Never power it from 3V3, VIN or a signal pin.',
     'A capacitor that is the wrong way round can burst. Its stripe goes to −.',
   ],
   commonMistakes: [
@@ -28,6 +28,10 @@ export const servo: Guide = {
     {
       title: 'It buzzes at one end',
       fix: 'It is pushing against its end stop. Choose an angle nearer the middle.',
+    },
+    {
+      title: 'It doesn’t move at all',
+      fix: 'Switch its supply on, and check the orange wire at D19. A few servos may need a stronger signal than the board’s 3.3 volts.',
     },
   ],
   wiring: {

@@ -10,7 +10,7 @@ export const soil: Guide = {
   howItWorks:
     'Hidden inside the blade are two strips that store a tiny electric charge. Water near the blade helps them store more, and the probe turns that into a voltage that drops as the soil gets wetter.\n\nCalibration teaches the kit what dry and wet look like, so that it can show 0 to 100 %. A probe with two bare prongs is wired the same way from its AO pin, but it corrodes while it has power.',
   safetyNotes: [
-    'Only the blade goes in soil or water. Keep the chips at the cable end dry.',
+    'Only the blade goes in soil or water. Keep the chips at the cable end dry, even while you calibrate.',
     'Stand pots and cups well away from the board.',
   ],
   commonMistakes: [

@@ -37,7 +37,7 @@ export function formatPartLabel(part: InlinePart): string {
 
 function formatPartNoun(part: InlinePart): string {
   return part.kind === 'resistor'
-    ? strings.wiring.resistor(formatPartLabel(part))
+    ? strings.wiring.describeResistor(formatPartLabel(part))
     : partStrings[part.kind].noun;
 }
 
@@ -59,13 +59,13 @@ function describeTerminal(
     return phrase;
   }
   if (isJunction) {
-    return strings.wiring.wireOf(pinName);
+    return strings.wiring.describeJunction(pinName);
   }
   if (owner === 'board') {
-    return strings.wiring.boardPin(pinName);
+    return strings.wiring.describeBoardPin(pinName);
   }
   return owner === 'module'
-    ? strings.wiring.partPin(module.noun, pinName)
+    ? strings.wiring.describePartPin(module.noun, pinName)
     : partStrings[owner].describePin(pinName);
 }
 
@@ -74,8 +74,8 @@ function describeConnection(wiring: Wiring, connection: Connection): string {
   const start = describeTerminal(wiring, from, fromJunction !== undefined);
   const end = describeTerminal(wiring, to, toJunction !== undefined);
   return through
-    ? strings.wiring.fitPart(formatPartNoun(through), start, end)
-    : strings.wiring.join(start, end);
+    ? strings.wiring.describePartStep(formatPartNoun(through), start, end)
+    : strings.wiring.describeWire(start, end);
 }
 
 export function listWiringSteps(wiring: Wiring): WiringStep[] {
@@ -126,7 +126,7 @@ export function listPinRows(wiring: Wiring): PinRow[] {
       purpose,
       destination: trace && formatTerminalName(trace.end),
       route: trace?.partNouns.length
-        ? strings.wiring.through(trace.partNouns)
+        ? strings.wiring.describeRoute(trace.partNouns)
         : undefined,
     };
   });
@@ -145,8 +145,8 @@ function describeInlinePart(part: InlinePart, count: number): ExtraPart {
     return {name, detail, picture: part};
   }
   return {
-    name: strings.wiring.counted(formatPartNoun(part), count),
-    detail: strings.wiring.stripes(getResistorBands(part.ohms)),
+    name: strings.wiring.formatPartCount(formatPartNoun(part), count),
+    detail: strings.wiring.describeBands(getResistorBands(part.ohms)),
     picture: part,
   };
 }

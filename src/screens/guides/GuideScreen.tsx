@@ -26,6 +26,7 @@ import {MistakesSheet} from './mistakesSheet';
 import {PinMapCard, PinTableCard} from './pinCards';
 import {RelatedLinks} from './relatedLinks';
 import {TestCard} from './testCard/testCard';
+import {useScrollIntoView} from './useScrollIntoView';
 import {useTwoColumns} from './useTwoColumns';
 import {WiringCard} from './wiringCard';
 
@@ -63,43 +64,42 @@ function NoReadingBanner({guideId, onShowChecks}: NoReadingBannerProps) {
 function GuideContent({guideId}: {guideId: GuideId}) {
   const guide = GUIDES[guideId];
   const {hasTwoColumns, maxWidth} = useTwoColumns();
+  const {scrollRef, scrollProps, contentRef, scrollIntoView} =
+    useScrollIntoView();
   const [areChecksShown, setAreChecksShown] = useState(false);
   const showChecks = () => setAreChecksShown(true);
   const columnStyle = [styles.column, hasTwoColumns && styles.half];
   return (
     <ScreenFrame>
       <ScreenHeader title={guide.title} />
-      <ScrollColumn maxWidth={maxWidth}>
-        <NoReadingBanner guideId={guideId} onShowChecks={showChecks} />
-        <View style={[styles.column, hasTwoColumns && styles.row]}>
-          <View style={columnStyle}>
-            <AppearanceCard guideId={guideId} />
-            {guide.warning && (
-              <Banner tone="danger" icon="alert">
-                {guide.warning}
-              </Banner>
-            )}
-            <ExtraPartsCard wiring={guide.wiring} />
-            <WiringCard guideId={guideId} />
-          </View>
-          <View style={columnStyle}>
-            <PinTableCard wiring={guide.wiring} />
-            <SafetyCard notes={guide.safetyNotes} />
-            <TestCard guideId={guideId} onShowChecks={showChecks} />
-            <ListGroup>
-              <ListRow
-                testID="guide-checks-row"
-                icon="wrench-outline"
-                title={strings.guide.notWorking}
-                subtitle={strings.guide.mistakeCount(
-                  guide.commonMistakes.length,
-                )}
-                onPress={showChecks}
-              />
-            </ListGroup>
-            <HowItWorksCard text={guide.howItWorks} />
-            {guideId === 'esp32' && <PinMapCard />}
-            <RelatedLinks guideId={guideId} />
+      <ScrollColumn {...scrollProps} ref={scrollRef} maxWidth={maxWidth}>
+        <View ref={contentRef} collapsable={false} style={styles.column}>
+          <NoReadingBanner guideId={guideId} onShowChecks={showChecks} />
+          <View style={[styles.column, hasTwoColumns && styles.row]}>
+            <View style={columnStyle}>
+              <AppearanceCard guideId={guideId} />
+              <SafetyCard guide={guide} />
+              <ExtraPartsCard wiring={guide.wiring} />
+              <WiringCard guideId={guideId} onStepShown={scrollIntoView} />
+            </View>
+            <View style={columnStyle}>
+              <PinTableCard wiring={guide.wiring} />
+              <TestCard guideId={guideId} onShowChecks={showChecks} />
+              <ListGroup>
+                <ListRow
+                  testID="guide-checks-row"
+                  icon="wrench-outline"
+                  title={strings.guide.notWorking}
+                  subtitle={strings.guide.describeMistakeCount(
+                    guide.commonMistakes.length,
+                  )}
+                  onPress={showChecks}
+                />
+              </ListGroup>
+              <HowItWorksCard text={guide.howItWorks} />
+              {guideId === 'esp32' && <PinMapCard />}
+              <RelatedLinks guideId={guideId} />
+            </View>
           </View>
         </View>
       </ScrollColumn>

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, useState} from 'react';
+import {useDeferredValue, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   AppButton,
@@ -18,28 +18,30 @@ import {layout} from 'theme';
 import {GuideRow} from './guideRow';
 import {useTwoColumns} from './useTwoColumns';
 
-type ListItem =
-  {type: 'heading'; id: GuideGroup} | {type: 'guide'; id: GuideId};
+/** A heading or a row. As a string, an item that still matches is equal after a keystroke and does not render again. */
+type ListItem = GuideGroup | GuideId;
 
 const GROUPS = Object.keys(strings.guides.groups) as GuideGroup[];
 
+function isGroup(item: ListItem): item is GuideGroup {
+  return item in strings.guides.groups;
+}
+
 function listItems(query: string): ListItem[] {
   const matches = searchGuides(query);
-  return GROUPS.flatMap((group): ListItem[] => {
-    const guides = matches
-      .filter(id => getGuideGroup(id) === group)
-      .map((id): ListItem => ({type: 'guide', id}));
-    return guides.length > 0 ? [{type: 'heading', id: group}, ...guides] : [];
+  return GROUPS.flatMap(group => {
+    const guideIds = matches.filter(id => getGuideGroup(id) === group);
+    return guideIds.length > 0 ? [group, ...guideIds] : [];
   });
 }
 
 function renderItem({item}: {item: ListItem}) {
-  return item.type === 'heading' ? (
+  return isGroup(item) ? (
     <SectionLabel style={styles.heading}>
-      {strings.guides.groups[item.id]}
+      {strings.guides.groups[item]}
     </SectionLabel>
   ) : (
-    <GuideRow guideId={item.id} />
+    <GuideRow guideId={item} />
   );
 }
 
@@ -56,11 +58,12 @@ function GuideList({query, onClear}: {query: string; onClear(): void}) {
       maintainVisibleContentPosition={{disabled: true}}
       data={items}
       renderItem={renderItem}
-      keyExtractor={item => item.id}
-      getItemType={item => item.type}
+      keyExtractor={item => item}
+      // No two rows share a drawing, so recycling a row for another guide would only remount it.
+      getItemType={item => item}
       numColumns={columnCount}
       overrideItemLayout={(itemLayout, item) => {
-        itemLayout.span = item.type === 'heading' ? columnCount : 1;
+        itemLayout.span = isGroup(item) ? columnCount : 1;
       }}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
@@ -88,6 +91,8 @@ function GuideList({query, onClear}: {query: string; onClear(): void}) {
 
 export function GuidesScreen() {
   const [query, setQuery] = useState('');
+  // The field shows a keystroke before the list follows it.
+  const listQuery = useDeferredValue(query);
   const {paddingHorizontal} = useColumnStyle(useTwoColumns().maxWidth);
   return (
     <ScreenFrame>
@@ -115,7 +120,7 @@ export function GuidesScreen() {
           />
         )}
       </View>
-      <GuideList query={query} onClear={() => setQuery('')} />
+      <GuideList query={listQuery} onClear={() => setQuery('')} />
     </ScreenFrame>
   );
 }

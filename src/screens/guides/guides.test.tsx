@@ -69,6 +69,16 @@ describe('the list', () => {
   });
 });
 
+test('the safety notes come before the wiring', async () => {
+  await openGuideWithoutKit('relay');
+
+  const [firstCard] = screen.getAllByTestId(/^(safety|wiring)-card$/);
+
+  expect(firstCard).toHaveTextContent(
+    /Never connect mains.+high-level trigger/,
+  );
+});
+
 describe('the wiring steps', () => {
   test('a step’s sentence is shown, announced and describes the diagram', async () => {
     await openGuideWithoutKit('soil');

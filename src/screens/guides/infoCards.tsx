@@ -1,7 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {
   AccentBar,
+  Banner,
   BodyText,
   CaptionText,
   Card,
@@ -12,6 +13,7 @@ import {useAppTheme} from 'contexts';
 import {CARDS} from 'domain/cardPrefs';
 import type {GuideId} from 'domain/cards';
 import {GUIDES, listRelatedCards} from 'guides/catalog';
+import type {Guide} from 'guides/guide';
 import type {Wiring} from 'guides/wiring/wiring';
 import {listExtraParts, type ExtraPart} from 'guides/wiring/wiringText';
 import {strings} from 'strings';
@@ -22,14 +24,21 @@ import {ProseText} from './prose';
 import {SectionCard} from './sectionCard';
 
 const PICTURE_SIZE = {width: 60, height: 40};
+/** With less room at the current font scale, the part's drawing moves below the text. */
+const MIN_TEXT_WIDTH = 140;
 
 export function AppearanceCard({guideId}: {guideId: GuideId}) {
   const {accents, colors} = useAppTheme();
+  const {fontScale} = useWindowDimensions();
   const guide = GUIDES[guideId];
   const [cardId] = listRelatedCards(guideId);
   return (
     <Card style={styles.appearance}>
-      <View style={styles.appearanceTexts}>
+      <View
+        style={[
+          styles.appearanceTexts,
+          {minWidth: MIN_TEXT_WIDTH * fontScale},
+        ]}>
         <AccentBar
           color={cardId ? accents[CARDS[cardId].accent] : colors.primary}
         />
@@ -74,11 +83,16 @@ export function ExtraPartsCard({wiring}: {wiring: Wiring}) {
   );
 }
 
-export function SafetyCard({notes}: {notes: readonly string[]}) {
+export function SafetyCard({guide}: {guide: Guide}) {
   const {accents} = useAppTheme();
   return (
-    <SectionCard title={strings.guide.safety}>
-      {notes.map(note => (
+    <SectionCard testID="safety-card" title={strings.guide.safety}>
+      {guide.warning && (
+        <Banner tone="danger" icon="alert">
+          {guide.warning}
+        </Banner>
+      )}
+      {guide.safetyNotes.map(note => (
         <View key={note} style={styles.note}>
           <Icon name="shield-alert-outline" size={20} color={accents.amber} />
           <ProseText style={styles.rowText}>{note}</ProseText>
@@ -99,7 +113,7 @@ export function HowItWorksCard({text}: {text: string}) {
 }
 
 const styles = StyleSheet.create({
-  appearance: {flexDirection: 'row', alignItems: 'center'},
+  appearance: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
   appearanceTexts: {flex: 1, gap: 5},
   extraPart: {flexDirection: 'row', alignItems: 'center', gap: 12},
   note: {flexDirection: 'row', gap: 10},

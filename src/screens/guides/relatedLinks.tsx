@@ -28,7 +28,7 @@ function RelatedCardRow({cardId}: {cardId: CardId}) {
       testID={`related-card-row-${cardId}`}
       icon={icon}
       iconColor={accents[accent]}
-      title={strings.guide.relatedCard(strings.cardNames[cardId])}
+      title={strings.guide.formatCardTitle(strings.cardNames[cardId])}
       subtitle={
         isSensor
           ? strings.guide.sensorCardDetail
@@ -68,7 +68,7 @@ export function RelatedLinks({guideId}: {guideId: GuideId}) {
           <ListRow
             testID="guide-project-row"
             icon={project.icon}
-            title={strings.guide.project(
+            title={strings.guide.formatProjectTitle(
               strings.starterProjects[project.id].name,
             )}
             subtitle={strings.starterProjects[project.id].description}

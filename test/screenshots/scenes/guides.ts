@@ -69,11 +69,12 @@ export const scenes = [
   },
   ...GUIDE_IDS.map(guideId => ({
     name: `guide-of-${guideId}`,
-    height: guideId === 'esp32' ? 3100 : 2400,
+    height: guideId === 'esp32' ? 3200 : 2400,
     arrange: session => openGuideOffline(session, guideId),
   })),
   {
     name: 'guide-step',
+    isMain: true,
     async arrange(session) {
       await openGuideOffline(session, 'hcsr04');
       await advanceSteps(session, 4);

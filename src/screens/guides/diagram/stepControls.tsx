@@ -42,8 +42,8 @@ export function StepControls({wiring, stepIndex, onChange}: Props) {
         <View style={styles.titles}>
           <CaptionText style={styles.text}>
             {step
-              ? strings.wiring.stepNumber(index + 1, steps.length)
-              : strings.wiring.stepCount(steps.length)}
+              ? strings.wiring.formatStepNumber(index + 1, steps.length)
+              : strings.wiring.formatStepCount(steps.length)}
           </CaptionText>
           <BodyText testID="step-title" style={[styles.text, styles.title]}>
             {step?.title ?? strings.wiring.overviewTitle}

@@ -75,7 +75,7 @@ export function WiringDiagram({
       testID="wiring-diagram"
       accessible
       role="img"
-      aria-label={strings.wiring.diagramLabel(description)}
+      aria-label={strings.wiring.describeDiagram(description)}
       style={style}>
       <Svg
         aria-hidden

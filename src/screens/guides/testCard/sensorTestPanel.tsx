@@ -37,12 +37,17 @@ function describeResult(
   sensorKey: SensorKey,
   result: SensorTestResult,
 ): string {
-  return 'response' in result
-    ? strings.guideTest[result.phase](
-        formatReadingWithUnit(sensorKey, result.baseline),
-        formatReadingWithUnit(sensorKey, result.response),
-      )
-    : strings.guideTest[result.phase];
+  if (!('response' in result)) {
+    return strings.guideTest[result.phase];
+  }
+  const describeChange =
+    result.phase === 'responded'
+      ? strings.guideTest.describeResponse
+      : strings.guideTest.describeReversal;
+  return describeChange(
+    formatReadingWithUnit(sensorKey, result.baseline),
+    formatReadingWithUnit(sensorKey, result.response),
+  );
 }
 
 function LiveReading({sensorKey}: {sensorKey: SensorKey}) {
@@ -104,10 +109,14 @@ export function SensorTestPanel({test, onShowChecks}: Props) {
   return (
     <>
       <NumberedItem number={1}>
-        <ProseText>{strings.guideTest.restStep(test.restPrompt)}</ProseText>
+        <ProseText>
+          {strings.guideTest.describeRestStep(test.restPrompt)}
+        </ProseText>
       </NumberedItem>
       <NumberedItem number={2}>
-        <ProseText>{strings.guideTest.actionStep(test.actionPrompt)}</ProseText>
+        <ProseText>
+          {strings.guideTest.describeActionStep(test.actionPrompt)}
+        </ProseText>
       </NumberedItem>
       <View style={styles.row}>
         <LiveReading sensorKey={test.sensorKey} />
