@@ -86,52 +86,57 @@ export const ruleStrings = {
   rules: {
     new: 'New',
     newRule: 'New rule',
-    count: (count: number, limit: number) => `${count} of ${limit} rules`,
+    formatCount: (count: number, limit: number) => `${count} of ${limit} rules`,
     noKit:
       'Rules are stored on the kit. Connect to see them and to make new ones.',
     loading: 'Reading the kit’s rules…',
     loadFailed: 'Couldn’t read the rules',
-    outOfDate: (reason: string) => `This list may be out of date. ${reason}`,
+    describeStaleList: (reason: string) =>
+      `This list may be out of date. ${reason}`,
     readOnly: 'The kit stopped answering, so its rules are read-only for now.',
     emptyTitle: 'No rules yet',
     empty: 'A rule makes the kit react by itself, even with this app closed.',
     create: 'Create',
     fullTitle: 'The kit is full',
-    full: (limit: number) =>
+    describeLimit: (limit: number) =>
       `A kit holds ${limit} rules at most. Delete one to make room for a new one.`,
     projects: 'Start from a project',
     unnamed: 'Unnamed rule',
     states: {idle: 'Idle', running: 'Running', stopped: 'Stopped'},
     enableFirst: 'Enable first',
+    startPrompt: 'tap Start to run it',
+    waiting: 'nothing to do yet',
     lastRun: {
       never: 'not run yet',
       unknown: 'has run before',
       beforeRestart: 'ran before the kit restarted',
     },
-    ranAt: (age: string) => `ran ${age}`,
-    enabled: (name: string) => `${name} enabled`,
-    buttonLabel: (verb: string, name: string) => `${verb} ${name}`,
+    describeRunAge: (age: string) => `ran ${age}`,
+    formatSwitchLabel: (name: string) => `${name} enabled`,
+    formatButtonLabel: (verb: string, name: string) => `${verb} ${name}`,
     start: 'Start',
     stop: 'Stop',
     edit: 'Edit',
     duplicate: 'Duplicate',
     delete: 'Delete',
     more: 'More for',
-    deleteTitle: (name: string) => `Delete “${name}”?`,
+    formatDeleteTitle: (name: string) => `Delete “${name}”?`,
     deleteMessage: 'The kit will forget this rule for good.',
     unsupported: 'Unsupported',
     unsupportedDetail:
       'This app can’t read this rule, so it leaves it as it is.',
     undeletable: 'It has no ID, so it can’t be deleted from here.',
-    operationFailed: (verb: string, name: string, reason: string) =>
+    describeOperationFailure: (verb: string, name: string, reason: string) =>
       `Couldn’t ${verb} “${name}”. ${reason}`,
-    oppositeOffer: (keys: OutputKey[]) =>
+    describeOppositeOffer: (keys: OutputKey[]) =>
       `Nothing turns the ${keys.map(key => outputNouns[key]).join(' or the ')} off again.`,
+    wiringPrompt: 'Not wired yet?',
+    formatWiringLabel: (name: string) => `${name} guide`,
     addOpposite: 'Add the opposite rule',
     dismissOffer: 'No thanks',
-    sharedWithPot: (key: OutputKey) =>
+    describePotConflict: (key: OutputKey) =>
       `The potentiometer also controls the ${outputNouns[key]}.`,
-    sharedWithRules: (key: OutputKey, name: string, otherCount: number) =>
+    describeRuleConflict: (key: OutputKey, name: string, otherCount: number) =>
       otherCount === 0
         ? `“${name}” also controls the ${outputNouns[key]}.`
         : `“${name}” and ${otherCount} more also control the ${outputNouns[key]}.`,
@@ -143,16 +148,18 @@ export const ruleStrings = {
     notFoundTitle: 'That rule has gone',
     notFound: 'It was changed or deleted on the kit.',
     sensorMissingTitle: 'A sensor is missing',
-    sensorMissing: (kitName: string, sensorName: string) =>
+    describeMissingSensor: (kitName: string, sensorName: string) =>
       `This rule needs the ${sensorName} sensor, and ${kitName} doesn’t have one.`,
     offline: 'The kit stopped answering. Keep going, and save when it is back.',
-    kitReplaced: (name: string) =>
+    describeReplacedKit: (name: string) =>
       `A different kit is connected now. Saving adds this rule to ${name}.`,
-    saveFailed: (reason: string) => `Not saved. ${reason}`,
-    discardTitle: 'Leave without saving?',
-    discardMessage: 'Your changes to this rule will be lost.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
+    describeSaveFailure: (reason: string) => `Not saved. ${reason}`,
+    leave: {
+      title: 'Leave without saving?',
+      message: 'Your changes to this rule will be lost.',
+      confirmTitle: 'Discard',
+      cancelTitle: 'Keep editing',
+    },
     name: 'Rule name',
     namePlaceholder: 'Name your rule',
     when: 'When',
@@ -166,28 +173,28 @@ export const ruleStrings = {
     addAction: 'Add action',
     chooseSensor: 'Choose a sensor',
     chooseOutput: 'Choose an output',
-    changePart: (name: string) => `${name}, change`,
-    removeCondition: (name: string) => `Remove the ${name} condition`,
-    removeAction: (name: string) => `Remove the ${name} action`,
+    formatChangeLabel: (name: string) => `${name}, change`,
+    formatRemoveConditionLabel: (name: string) =>
+      `Remove the ${name} condition`,
+    formatRemoveActionLabel: (name: string) => `Remove the ${name} action`,
     removeTimer: 'Remove the timer',
     comparison: 'Comparison',
-    operatorSymbols: {
-      '>': '>',
-      '<': '<',
-      '>=': '≥',
-      '<=': '≤',
-      '==': '=',
-      '!=': '≠',
-    } satisfies Record<Operator, string>,
-    booleanOperators: {'==': 'is', '!=': 'is not'},
-    threshold: (sensorName: string) => `${sensorName} value`,
-    booleanChoice: (word: string, value: boolean) => `${word} (${value})`,
+    operators: {
+      '>': {symbol: '>', word: 'above'},
+      '<': {symbol: '<', word: 'below'},
+      '>=': {symbol: '≥', word: 'at least'},
+      '<=': {symbol: '≤', word: 'at most'},
+      '==': {symbol: '=', word: 'is'},
+      '!=': {symbol: '≠', word: 'is not'},
+    } satisfies Record<Operator, {symbol: string; word: string}>,
+    formatValueLabel: (sensorName: string) => `${sensorName} value`,
+    formatBooleanChoice: (word: string, value: boolean) => `${word} (${value})`,
     isTrue: 'True now',
     isFalse: 'Not true now',
-    reading: (text: string) => `Reading: ${text}`,
-    outOfRange: (min: number, max: string) =>
+    formatReading: (text: string) => `Reading: ${text}`,
+    describeRange: (min: number, max: string) =>
       `This sensor only measures from ${min} to ${max}.`,
-    contradiction: (noun: string) =>
+    describeContradiction: (noun: string) =>
       `The conditions for ${noun} can never all be true, so this rule won’t run. Change one, or choose ANY.`,
     timer: 'Timer',
     timerTypes: {delay: 'After a delay', daily: 'At a daily time'},
@@ -196,11 +203,11 @@ export const ruleStrings = {
     dailyTime: 'Time of day',
     clockUnknown:
       'This kit may not know the time of day, so the rule could run at the wrong time.',
-    unit: (fieldName: string) => `${fieldName} unit`,
-    unitNames: {1: 'seconds', 60: 'minutes', 3600: 'hours'},
+    formatUnitLabel: (fieldName: string) => `${fieldName} unit`,
+    unitNames: {1: 'Seconds', 60: 'Minutes', 3600: 'Hours'},
     try: 'Try',
-    tryLabel: (name: string) => `Try the ${name} now`,
-    tried: (action: string) => `Sent to the kit: ${action}.`,
+    formatTryLabel: (name: string) => `Try the ${name} now`,
+    describeSentAction: (action: string) => `Sent to the kit: ${action}.`,
     outputHints: {
       led: 'Turn it on or off',
       relay: 'Switch a fan, pump or lamp',
@@ -222,14 +229,16 @@ export const ruleStrings = {
       nameTaken: 'Another rule on this kit has that name.',
       noTrigger: 'Add a condition or a timer, so the rule knows when to run.',
       sensorMissing: 'This kit doesn’t have that sensor. Choose another.',
-      delayRange: 'Choose from 1 second to 24 hours, in whole seconds.',
-      intervalRange: 'Choose from 5 seconds to 60 minutes, in whole seconds.',
+      delayRange:
+        'Choose from 1\u00A0second to 24\u00A0hours, in whole seconds.',
+      intervalRange:
+        'Choose from 5\u00A0seconds to 60\u00A0minutes, in whole seconds.',
       invalid: 'The kit can’t use this value. Choose another.',
     },
   },
 
   ruleNames: {
-    forSensor: (sensorName: string) => `${sensorName} rule`,
+    formatSensorRuleName: (sensorName: string) => `${sensorName} rule`,
     oppositeSuffix: ' off',
   },
 
@@ -240,35 +249,39 @@ export const ruleStrings = {
     booleanStates,
     comparisons,
     durationUnits: {3600: 'h', 60: 'min', 1: 's'},
-    isState: (noun: string, state: string) => createPhrase`${noun} is ${state}`,
-    all: (first: Phrase, second: Phrase) =>
+    describeState: (noun: string, state: string) =>
+      createPhrase`${noun} is ${state}`,
+    joinWithAnd: (first: Phrase, second: Phrase) =>
       createPhrase`${first} and ${second}`,
-    any: (first: Phrase, second: Phrase) => createPhrase`${first} or ${second}`,
-    everyTime: (conditions: Phrase) => createPhrase`every time ${conditions}`,
-    firstTime: (conditions: Phrase) =>
+    joinWithOr: (first: Phrase, second: Phrase) =>
+      createPhrase`${first} or ${second}`,
+    describeEveryTime: (conditions: Phrase) =>
+      createPhrase`every time ${conditions}`,
+    describeFirstTime: (conditions: Phrase) =>
       createPhrase`the first time ${conditions}`,
-    every: (interval: string) => createPhrase`every ${interval}`,
-    everyWhile: (interval: string, conditions: Phrase) =>
+    describeInterval: (interval: string) => createPhrase`every ${interval}`,
+    describeIntervalWhile: (interval: string, conditions: Phrase) =>
       createPhrase`every ${interval} while ${conditions}`,
-    afterDelay: (delay: string) => createPhrase`${delay} after Start`,
-    fromDelay: (delay: string, trigger: Phrase) =>
+    describeDelay: (delay: string) => createPhrase`${delay} after Start`,
+    describeDelayedTrigger: (delay: string, trigger: Phrase) =>
       createPhrase`from ${delay} after Start, ${trigger}`,
-    nextTimeOfDay: (time: string) => createPhrase`the next time it is ${time}`,
-    firstTimeAt: (time: string, conditions: Phrase) =>
+    describeNextTimeOfDay: (time: string) =>
+      createPhrase`the next time it is ${time}`,
+    describeFirstTimeAt: (time: string, conditions: Phrase) =>
       createPhrase`the first time ${conditions} at ${time}`,
-    dailyAt: (time: string) => createPhrase`every day at ${time}`,
-    dailyAtIf: (time: string, conditions: Phrase) =>
+    describeDailyTime: (time: string) => createPhrase`every day at ${time}`,
+    describeDailyCondition: (time: string, conditions: Phrase) =>
       createPhrase`every day at ${time}, if ${conditions}`,
-    dailyFrom: (time: string, trigger: Phrase) =>
+    describeDailyInterval: (time: string, trigger: Phrase) =>
       createPhrase`each day from ${time}, ${trigger}`,
-    turn: (noun: string, state: string) =>
+    describeSwitch: (noun: string, state: string) =>
       createPhrase`turn the ${`${noun} ${state}`}`,
-    setColor: (hex: string) =>
+    describeColor: (hex: string) =>
       createPhrase`set the ${outputNouns.rgb} to ${hex}`,
-    moveServo: (angle: string) =>
+    describeServoMove: (angle: string) =>
       createPhrase`move the ${outputNouns.servo} to ${angle}`,
-    beep: (duration: string) => createPhrase`${'beep'} for ${duration}`,
-    showText: (lines: string[]) =>
+    describeBeep: (duration: string) => createPhrase`${'beep'} for ${duration}`,
+    describeLcdText: (lines: string[]) =>
       createPhrase`show ${`“${lines.join(' / ')}”`} on the LCD`,
     clearText: createPhrase`${'clear'} the ${outputNouns.lcd}`,
   },

@@ -1,3 +1,4 @@
+import {CARDS} from './cardPrefs';
 import {OFF_ACTIONS, type Action, type OutputKey} from './outputs';
 import {
   evaluateCondition,
@@ -24,6 +25,11 @@ export function listRuleParts({conditions, actions}: RuleLogic) {
     sensors: [...new Set(conditions.map(({sensor}) => sensor))],
     outputs: [...new Set(actions.map(({target}) => target))],
   };
+}
+
+/** Returns the accent of the rule's first sensor, or else of its first output. */
+export function getRuleAccent({conditions, actions}: RuleLogic) {
+  return CARDS[conditions[0]?.sensor ?? actions[0]?.target ?? 'led'].accent;
 }
 
 export function findMissingSensor(

@@ -17,7 +17,7 @@ export function describeLastRun(
   lastFiredAt: number | null,
   kitTimestamp: number | null,
 ): string {
-  const {lastRun, ranAt} = strings.rules;
+  const {lastRun, describeRunAge} = strings.rules;
   if (lastFiredAt === null) {
     return lastRun.never;
   }
@@ -28,5 +28,5 @@ export function describeLastRun(
   if (ageMs < -MAX_CLOCK_LAG_MS) {
     return lastRun.beforeRestart;
   }
-  return ranAt(strings.describeAge(ageMs < MINUTE_MS ? 0 : ageMs));
+  return describeRunAge(strings.describeAge(ageMs < MINUTE_MS ? 0 : ageMs));
 }

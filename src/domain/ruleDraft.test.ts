@@ -138,6 +138,12 @@ test.each([
   expect(editRule(changes).issues).toEqual([{field, error}]);
 });
 
+test('a taken name is listed before an invalid threshold', () => {
+  const {issues} = editRule({name: 'Night light', ...withThreshold('')});
+
+  expect(issues.map(({field}) => field)).toEqual(['name', 'threshold-0']);
+});
+
 test('invalid text in an unselected timer does not block the rule', () => {
   expect(editRule({delay: {amount: 'soon', unit: 1}}).issues).toEqual([]);
 });

@@ -178,6 +178,7 @@ function locateSchemaIssue(
   return {field: 'rule', error: 'invalid'};
 }
 
+/** A name issue comes first, because the editor scrolls to the first issue and the name is its top field. */
 export function validateRuleDraft(
   original: Rule,
   draft: RuleDraft,
@@ -188,7 +189,7 @@ export function validateRuleDraft(
     locateSchemaIssue(issue, draft),
   );
   if (otherNames.some(name => isSameRuleName(name, draft.name))) {
-    issues.push({field: 'name', error: 'nameTaken'});
+    issues.unshift({field: 'name', error: 'nameTaken'});
   }
   draft.conditions.forEach(({sensor}, index) => {
     if (!sensors.includes(sensor)) {

@@ -9,11 +9,16 @@ import type {SensorKey} from './sensors';
 const words = strings.ruleSentence;
 const BLANK_PHRASE = createPhrase`${words.blank}`;
 
+/** Replaces the space after each number with a no-break space, which keeps it on the line of its unit. */
+function attachUnits(quantity: string): string {
+  return quantity.replace(/(\d) /g, '$1\u00A0');
+}
+
 /** Formats a threshold with all its digits, and its unit unless it is a raw count. */
 export function formatThreshold(sensor: SensorKey, value: number): string {
   const unit = getSensorUnit(sensor);
   const digits = Number.isNaN(value) ? words.blank : String(value);
-  return unit === 'raw' ? digits : `${digits} ${unit}`;
+  return unit === 'raw' ? digits : attachUnits(`${digits} ${unit}`);
 }
 
 /** Formats 90 as "1 min 30 s". */
@@ -26,10 +31,12 @@ function formatDuration(seconds: number): string {
     [Math.floor(seconds / 60) % 60, words.durationUnits[60]],
     [seconds % 60, words.durationUnits[1]],
   ];
-  return parts
-    .filter(([count]) => count !== 0)
-    .flat()
-    .join(' ');
+  return attachUnits(
+    parts
+      .filter(([count]) => count !== 0)
+      .flat()
+      .join(' '),
+  );
 }
 
 function describeCondition(
@@ -39,7 +46,7 @@ function describeCondition(
   const noun = words.sensorNouns[sensor];
   if (typeof value === 'boolean') {
     const states = words.booleanStates[sensor] ?? strings.common;
-    return words.isState(
+    return words.describeState(
       noun,
       value === (op === '==') ? states.on : states.off,
     );
@@ -55,7 +62,9 @@ function describeConditions(rule: RuleLogic): Phrase | null {
   const phrases = conditions.map(condition =>
     describeCondition(condition, isEvent ? 'event' : 'state'),
   );
-  return phrases.length > 0 ? phrases.reduce(words[join]) : null;
+  return phrases.length > 0
+    ? phrases.reduce(join === 'all' ? words.joinWithAnd : words.joinWithOr)
+    : null;
 }
 
 function describeRepeat(
@@ -65,11 +74,12 @@ function describeRepeat(
   if (typeof repeat === 'object') {
     const interval = formatDuration(repeat.interval);
     return conditions
-      ? words.everyWhile(interval, conditions)
-      : words.every(interval);
+      ? words.describeIntervalWhile(interval, conditions)
+      : words.describeInterval(interval);
   }
-  const describe = repeat === 'once' ? words.firstTime : words.everyTime;
-  return describe(conditions ?? BLANK_PHRASE);
+  const describeTime =
+    repeat === 'once' ? words.describeFirstTime : words.describeEveryTime;
+  return describeTime(conditions ?? BLANK_PHRASE);
 }
 
 function describeTrigger(rule: RuleLogic): Phrase {
@@ -82,24 +92,29 @@ function describeTrigger(rule: RuleLogic): Phrase {
   if (timer.type === 'delay') {
     const delay = formatDuration(timer.seconds);
     return conditions || hasInterval
-      ? words.fromDelay(delay, describeRepeat(repeat, conditions))
-      : words.afterDelay(delay);
+      ? words.describeDelayedTrigger(delay, describeRepeat(repeat, conditions))
+      : words.describeDelay(delay);
   }
   const {time} = timer;
   if (hasInterval) {
-    return words.dailyFrom(time, describeRepeat(repeat, conditions));
+    return words.describeDailyInterval(
+      time,
+      describeRepeat(repeat, conditions),
+    );
   }
   if (repeat === 'once') {
     return conditions
-      ? words.firstTimeAt(time, conditions)
-      : words.nextTimeOfDay(time);
+      ? words.describeFirstTimeAt(time, conditions)
+      : words.describeNextTimeOfDay(time);
   }
-  return conditions ? words.dailyAtIf(time, conditions) : words.dailyAt(time);
+  return conditions
+    ? words.describeDailyCondition(time, conditions)
+    : words.describeDailyTime(time);
 }
 
 export function describeAction({target, payload}: Action): Phrase {
   const describeTurn = (state: string) =>
-    words.turn(words.outputNouns[target], state.toLowerCase());
+    words.describeSwitch(words.outputNouns[target], state.toLowerCase());
   switch (target) {
     case 'led':
     case 'relay':
@@ -108,17 +123,19 @@ export function describeAction({target, payload}: Action): Phrase {
       const colorName = findColorName(payload);
       return colorName
         ? describeTurn(strings.colorNames[colorName])
-        : words.setColor(formatHexColor(payload));
+        : words.describeColor(formatHexColor(payload));
     }
     case 'servo':
-      return words.moveServo(strings.units.degrees(payload.angle));
+      return words.describeServoMove(strings.units.degrees(payload.angle));
     case 'buzzer':
-      return words.beep(strings.units.milliseconds(payload.durationMs));
+      return words.describeBeep(
+        attachUnits(strings.units.milliseconds(payload.durationMs)),
+      );
     case 'lcd': {
       const lines = [payload.line1.trim(), payload.line2.trim()].filter(
         Boolean,
       );
-      return lines.length > 0 ? words.showText(lines) : words.clearText;
+      return lines.length > 0 ? words.describeLcdText(lines) : words.clearText;
     }
   }
 }
@@ -128,7 +145,7 @@ function describeActions(actions: Action[]): Phrase {
   return others.reduce(
     (list, action, index) =>
       index === others.length - 1
-        ? words.all(list, action)
+        ? words.joinWithAnd(list, action)
         : createPhrase`${list}, ${action}`,
     first,
   );

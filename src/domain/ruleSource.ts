@@ -111,7 +111,9 @@ function createRuleFromSource(
     return createNamedRule(project, strings.starterProjects[project.id].name);
   }
   if (sensorKey) {
-    const name = strings.ruleNames.forSensor(strings.cardNames[sensorKey]);
+    const name = strings.ruleNames.formatSensorRuleName(
+      strings.cardNames[sensorKey],
+    );
     return createNamedRule(createDefaultLogic(sensorKey), name);
   }
   return createUnnamedRule(kitSensors);

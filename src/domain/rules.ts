@@ -12,6 +12,7 @@ export const MAX_ACTION_COUNT = 4;
 export const DELAY_RANGE_SECONDS = {min: 1, max: 86400} as const;
 export const INTERVAL_RANGE_SECONDS = {min: 5, max: 3600} as const;
 export const OPERATORS = ['>', '<', '>=', '<=', '==', '!='] as const;
+export const BOOLEAN_OPERATORS = ['==', '!='] as const;
 
 const conditionSchema = v.pipe(
   v.object({
@@ -22,7 +23,8 @@ const conditionSchema = v.pipe(
   v.check(
     ({sensor, op, value}) =>
       SENSORS[sensor].kind === 'boolean'
-        ? typeof value === 'boolean' && (op === '==' || op === '!=')
+        ? typeof value === 'boolean' &&
+          BOOLEAN_OPERATORS.some(allowed => allowed === op)
         : typeof value === 'number',
     'condition op and value do not match the type of the sensor',
   ),

@@ -160,7 +160,7 @@ export function runRuleOperation(
     const result = await dispatch(thunk);
     dispatch(ruleOperationEnded(id));
     if (!result.ok) {
-      const text = strings.rules.operationFailed(
+      const text = strings.rules.describeOperationFailure(
         operation,
         name || strings.rules.unnamed,
         strings.describeFailure(result.failure),

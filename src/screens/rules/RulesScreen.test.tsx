@@ -5,6 +5,7 @@ import {
   pressByTestId,
 } from '../../../test/helpers/app';
 import {startKit} from '../../../test/helpers/kit';
+import {failRoute} from '../../../test/helpers/routeFaults';
 import {createRule} from '../../../test/helpers/rules';
 import {
   openRulesTab,
@@ -16,13 +17,6 @@ import {createRules} from '../../../test/helpers/sampleRules';
 
 const countListReads = kit =>
   kit.requests.filter(({path}) => path === '/api/rules').length;
-
-function failListReads(kit) {
-  kit.intercept(
-    ({path}, response) =>
-      path === '/api/rules' && Boolean(response.writeHead(500).end()),
-  );
-}
 
 test('without a kit, offers Connect and does not claim that there are no rules', async () => {
   await launchApp();
@@ -44,6 +38,35 @@ test('shows the sentence of a rule and when it last ran, on an uptime clock', as
       'Every time temperature goes above 28 °C, turn the relay on.',
     ),
   ).toBeVisible();
+});
+
+test('a running rule that has not fired says so', async () => {
+  await openRulesTab([createRule({state: 'running'})], {readings: {temp: 20}});
+
+  expect(screen.getByTestId('rule-hot-fan-status')).toHaveTextContent(
+    /Running.*nothing to do yet/,
+  );
+});
+
+test('a rule that was just saved points to Start', async () => {
+  await openRulesTab();
+  await pressByTestId('rule-template-doorbell');
+
+  await saveDraft();
+
+  expect(screen.getByText('tap Start to run it')).toBeVisible();
+});
+
+test('a rule that was just saved links to the guide of its output', async () => {
+  await openRulesTab();
+  await pressByTestId('rule-template-night-light');
+  await saveDraft();
+
+  await pressByTestId('wiring-led-button');
+
+  expect(await screen.findByTestId('wiring-diagram')).toHaveAccessibleName(
+    /LED/,
+  );
 });
 
 test('Stop stops a running rule', async () => {
@@ -117,7 +140,7 @@ test('while the kit is unreachable, the list is read-only with a note', async ()
 
 test('a list that cannot be read says why, and Retry loads it', async () => {
   const kit = await startKit();
-  failListReads(kit);
+  failRoute(kit, 'GET /api/rules');
   await launchConnectedApp(kit);
   await pressByTestId('tab-rules');
   await screen.findByText('The kit ran into a problem.');
@@ -131,7 +154,7 @@ test('a list that cannot be read says why, and Retry loads it', async () => {
 test('a later failed read keeps the list and marks it out of date', async () => {
   const {kit} = await openRulesTab([createRule()]);
 
-  failListReads(kit);
+  failRoute(kit, 'GET /api/rules');
 
   expect(await screen.findByText(/may be out of date/)).toBeVisible();
   expect(screen.getByTestId('rule-hot-fan')).toBeVisible();

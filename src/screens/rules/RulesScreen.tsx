@@ -21,7 +21,7 @@ function NewRuleButton() {
       icon="plus"
       title={strings.rules.new}
       label={strings.rules.newRule}
-      hint={isFull ? strings.rules.full(MAX_RULE_COUNT) : undefined}
+      hint={isFull ? strings.rules.describeLimit(MAX_RULE_COUNT) : undefined}
       disabled={!isReachable || isFull}
       onPress={() => navigation.navigate('RuleEditor')}
     />

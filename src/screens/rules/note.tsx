@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {CaptionText, Icon} from 'components';
+import {AnnouncedCaption, CaptionText, Icon} from 'components';
 import {useAppTheme} from 'contexts';
 
 const TONE_ICONS = {
@@ -13,15 +13,13 @@ type Props = {tone?: keyof typeof TONE_ICONS; children: string};
 /** A remark, warning or error of one or two lines. */
 export function Note({tone = 'mutedText', children}: Props) {
   const {colors} = useAppTheme();
+  const Caption = tone === 'danger' ? AnnouncedCaption : CaptionText;
   return (
     <View style={styles.row}>
       <Icon name={TONE_ICONS[tone]} size={17} color={colors[tone]} />
-      <CaptionText
-        role={tone === 'danger' ? 'alert' : undefined}
-        tone={tone}
-        style={styles.text}>
-        {children}
-      </CaptionText>
+      <View style={styles.text}>
+        <Caption tone={tone}>{children}</Caption>
+      </View>
     </View>
   );
 }

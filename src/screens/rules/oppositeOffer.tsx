@@ -15,7 +15,6 @@ import {
   oppositeOfferDismissed,
   selectIsKitFull,
   selectIsOppositeOfferDismissed,
-  selectLastSavedId,
   selectRuleEntries,
 } from 'store/rulesSlice';
 import {strings} from 'strings';
@@ -23,7 +22,6 @@ import {layout} from 'theme';
 
 function selectOfferText(state: RootState, rule: Rule): string | null {
   if (
-    selectLastSavedId(state) !== rule.id ||
     selectIsOppositeOfferDismissed(state) ||
     selectIsKitFull(state) ||
     !selectIsKitReachable(state)
@@ -34,11 +32,12 @@ function selectOfferText(state: RootState, rule: Rule): string | null {
   const otherRules = listOtherEnabledRules(entries, rule.id);
   const opposite = createOppositeLogic(rule, otherRules);
   return (
-    opposite && strings.rules.oppositeOffer(listRuleParts(opposite).outputs)
+    opposite &&
+    strings.rules.describeOppositeOffer(listRuleParts(opposite).outputs)
   );
 }
 
-/** Appears in the card of the rule that was saved last, if nothing switches off what it switches on. */
+/** Appears if no enabled rule switches off what `rule` switches on. */
 export function OppositeOffer({rule}: {rule: Rule}) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -56,6 +55,7 @@ export function OppositeOffer({rule}: {rule: Rule}) {
           variant="plain"
           icon="swap-vertical"
           title={strings.rules.addOpposite}
+          style={styles.addButton}
           onPress={() =>
             navigation.navigate('RuleEditor', {oppositeOfId: rule.id})
           }
@@ -79,6 +79,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.fill,
   },
   text: {paddingTop: 8, paddingHorizontal: 10, fontSize: 15},
+  addButton: {maxWidth: '100%'},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,8 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {CaptionText, Card, CardHeading, SectionLabel} from 'components';
 import {useAppTheme} from 'contexts';
-import {CARDS} from 'domain/cardPrefs';
-import {findMissingSensor, listRuleParts} from 'domain/ruleAnalysis';
+import {
+  findMissingSensor,
+  getRuleAccent,
+  listRuleParts,
+} from 'domain/ruleAnalysis';
 import {STARTER_PROJECTS, type StarterProject} from 'domain/starterProjects';
 import {useAppSelector} from 'hooks';
 import {selectDevice} from 'store/connectionSlice';
@@ -21,7 +24,6 @@ function ProjectCard({project}: {project: StarterProject}) {
   const {name, description} = strings.starterProjects[project.id];
   const {sensors, outputs} = listRuleParts(project);
   const parts = [...sensors, ...outputs];
-  const [mainPart = 'led'] = parts;
   return (
     <Card
       testID={`rule-template-${project.id}`}
@@ -32,7 +34,7 @@ function ProjectCard({project}: {project: StarterProject}) {
       <CardHeading
         title={name}
         icon={project.icon}
-        accentColor={accents[CARDS[mainPart].accent]}
+        accentColor={accents[getRuleAccent(project)]}
       />
       <CaptionText style={styles.description}>{description}</CaptionText>
       <View style={styles.parts}>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   AccentBar,
   AppButton,
@@ -7,57 +7,41 @@ import {
   Card,
   Icon,
   IconButton,
-  StatusLabel,
   TitleText,
   Toggle,
 } from 'components';
 import {useAppTheme} from 'contexts';
-import {CARDS} from 'domain/cardPrefs';
-import {listRuleParts} from 'domain/ruleAnalysis';
-import {describeLastRun} from 'domain/ruleClock';
+import type {CardId} from 'domain/cardPrefs';
+import {getRuleAccent, listRuleParts} from 'domain/ruleAnalysis';
 import type {Rule, RuleEntry} from 'domain/rules';
 import {describeRule} from 'domain/ruleSentence';
 import {useAppDispatch, useAppSelector} from 'hooks';
 import {selectIsKitReachable} from 'store/connectionSlice';
-import {selectAreReadingsFresh, selectKitTimestamp} from 'store/readingsSlice';
-import {selectPendingOperation, type RuleOperation} from 'store/rulesSlice';
+import {
+  selectLastSavedId,
+  selectPendingOperation,
+  type RuleOperation,
+} from 'store/rulesSlice';
 import {runRuleOperation} from 'store/ruleThunks';
 import {strings} from 'strings';
 import {OppositeOffer} from './oppositeOffer';
 import {PartIcon} from './partIcon';
 import {RuleMenu} from './ruleMenu';
+import {RuleStatus} from './ruleStatus';
 import {SentenceText} from './sentenceText';
 import {SharedOutputNote} from './sharedOutputNote';
+import {WiringLinks} from './wiringLinks';
 
-function RuleStatus({rule}: {rule: Rule}) {
-  const {accents, colors} = useAppTheme();
-  const lastRunText = useAppSelector(state =>
-    describeLastRun(
-      rule.lastFiredAt,
-      selectAreReadingsFresh(state) ? selectKitTimestamp(state) : null,
-    ),
-  );
-  const isRunning = rule.state === 'running';
-  const dotColors = {
-    running: accents.green,
-    idle: rule.enabled ? accents.blue : colors.outline,
-    stopped: colors.outline,
-  };
+/** The icon of the first part, and the number of further parts. */
+function PartSummary({ids, isMuted}: {ids: CardId[]; isMuted: boolean}) {
+  const [firstId, ...otherIds] = ids;
   return (
-    <View testID={`rule-${rule.id}-status`} accessible style={styles.status}>
-      <StatusLabel dotColor={dotColors[rule.state]}>
-        <Text
-          style={[
-            styles.state,
-            {color: isRunning ? colors.success : colors.text},
-          ]}>
-          {strings.rules.states[rule.state]}
-        </Text>
-      </StatusLabel>
-      <CaptionText>
-        {rule.enabled || isRunning ? lastRunText : strings.rules.enableFirst}
-      </CaptionText>
-    </View>
+    <>
+      {firstId && <PartIcon id={firstId} size={16} isMuted={isMuted} />}
+      {otherIds.length > 0 && (
+        <CaptionText>{`+${otherIds.length}`}</CaptionText>
+      )}
+    </>
   );
 }
 
@@ -65,25 +49,22 @@ function RuleStatus({rule}: {rule: Rule}) {
 function RuleFlow({rule, isMuted}: {rule: Rule; isMuted: boolean}) {
   const {accents, colors} = useAppTheme();
   const {sensors, outputs} = listRuleParts(rule);
-  const [mainPart = 'led'] = [...sensors, ...outputs];
-  const renderIcon = (id: typeof mainPart) => (
-    <PartIcon key={id} id={id} size={16} isMuted={isMuted} />
-  );
   return (
-    <View style={styles.flow}>
+    <View aria-hidden style={styles.flow}>
       <AccentBar
-        color={isMuted ? colors.outline : accents[CARDS[mainPart].accent]}
+        color={isMuted ? colors.outline : accents[getRuleAccent(rule)]}
       />
       <View style={styles.icons}>
         {rule.timer && <Icon name="clock-outline" size={16} />}
-        {sensors.map(renderIcon)}
+        <PartSummary ids={sensors} isMuted={isMuted} />
         <Icon name="arrow-right-thin" size={16} />
-        {outputs.map(renderIcon)}
+        <PartSummary ids={outputs} isMuted={isMuted} />
       </View>
     </View>
   );
 }
 
+/** The list recycles cards, so each child that has state is keyed by the rule's id. */
 export function RuleCard({entry, rule}: {entry: RuleEntry; rule: Rule}) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -91,6 +72,7 @@ export function RuleCard({entry, rule}: {entry: RuleEntry; rule: Rule}) {
   const {id, name} = rule;
   const isReadOnly = !useAppSelector(selectIsKitReachable);
   const pending = useAppSelector(state => selectPendingOperation(state, id));
+  const isLastSaved = useAppSelector(state => selectLastSavedId(state) === id);
   const isEnabled =
     pending === 'enable' || (rule.enabled && pending !== 'disable');
   const nextOperation = rule.state === 'running' ? 'stop' : 'start';
@@ -109,8 +91,9 @@ export function RuleCard({entry, rule}: {entry: RuleEntry; rule: Rule}) {
             <TitleText style={styles.title}>{name}</TitleText>
           </View>
           <Toggle
+            key={id}
             testID={`rule-${id}-enabled-switch`}
-            label={strings.rules.enabled(name)}
+            label={strings.rules.formatSwitchLabel(name)}
             value={isEnabled}
             disabled={isReadOnly}
             onChange={value => runOperation(value ? 'enable' : 'disable')}
@@ -131,7 +114,7 @@ export function RuleCard({entry, rule}: {entry: RuleEntry; rule: Rule}) {
             testID={`rule-${id}-${nextOperation}-button`}
             variant={nextOperation === 'start' ? 'primary' : 'secondary'}
             title={strings.rules[nextOperation]}
-            label={strings.rules.buttonLabel(
+            label={strings.rules.formatButtonLabel(
               strings.rules[nextOperation],
               name,
             )}
@@ -145,14 +128,15 @@ export function RuleCard({entry, rule}: {entry: RuleEntry; rule: Rule}) {
             testID={`rule-${id}-edit-button`}
             icon="pencil-outline"
             color={colors.mutedText}
-            label={strings.rules.buttonLabel(strings.rules.edit, name)}
+            label={strings.rules.formatButtonLabel(strings.rules.edit, name)}
             disabled={isReadOnly}
             onPress={() => navigation.navigate('RuleEditor', {ruleId: id})}
           />
-          <RuleMenu entry={entry} />
+          <RuleMenu key={id} entry={entry} />
         </View>
       </View>
-      <OppositeOffer rule={rule} />
+      {isLastSaved && <OppositeOffer rule={rule} />}
+      {isLastSaved && rule.lastFiredAt === null && <WiringLinks rule={rule} />}
     </Card>
   );
 }
@@ -161,12 +145,7 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, gap: 8, paddingTop: 10, paddingBottom: 10},
   deleting: {opacity: 0.5},
   flow: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  icons: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 2,
-  },
+  icons: {flexDirection: 'row', alignItems: 'center', gap: 2},
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -184,14 +163,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
     marginTop: 'auto',
   },
-  status: {
-    flexGrow: 1,
-    flexBasis: 100,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 8,
-  },
-  state: {fontWeight: '700'},
   buttons: {flexDirection: 'row', alignItems: 'center', marginRight: -10},
   mainButton: {marginRight: 4},
 });

@@ -29,6 +29,8 @@ import {UnsupportedRuleCard} from './unsupportedRuleCard';
 import {MAX_CONTENT_WIDTH, useColumnCount} from './useColumnCount';
 
 const MIN_CARD_WIDTH = 340;
+/** About one card beyond each edge of the viewport, which is half of FlashList's default. */
+const DRAW_DISTANCE = 125;
 /** Each cell has this padding, so that two neighbours leave one gap. */
 const CELL_PADDING = layout.gap / 2;
 
@@ -52,7 +54,7 @@ function ListNotice() {
             title: strings.common.retry,
             onPress: () => dispatch(refreshRules()),
           }}>
-          {strings.rules.outOfDate(strings.describeFailure(failure))}
+          {strings.rules.describeStaleList(strings.describeFailure(failure))}
         </Banner>
       )}
     </View>
@@ -84,11 +86,11 @@ function ListHeader() {
     <View style={styles.header}>
       {isFull && (
         <Banner tone="info" icon="information-outline">
-          {strings.rules.full(MAX_RULE_COUNT)}
+          {strings.rules.describeLimit(MAX_RULE_COUNT)}
         </Banner>
       )}
       <SectionLabel>
-        {strings.rules.count(ruleCount, MAX_RULE_COUNT)}
+        {strings.rules.formatCount(ruleCount, MAX_RULE_COUNT)}
       </SectionLabel>
     </View>
   );
@@ -111,10 +113,9 @@ function getEntryKey({id}: RuleEntry, index: number): string {
   return id === null ? `index-${index}` : `id-${id}`;
 }
 
-function renderEntry({item, index}: {item: RuleEntry; index: number}) {
-  // The key keeps a recycled cell from showing the open menu or the switch position of another rule.
+function renderEntry({item}: {item: RuleEntry}) {
   return (
-    <View key={getEntryKey(item, index)} style={[styles.cell, styles.item]}>
+    <View style={[styles.cell, styles.item]}>
       {item.rule ? (
         <RuleCard entry={item} rule={item.rule} />
       ) : (
@@ -132,18 +133,18 @@ export function RuleList({entries}: {entries: RuleEntry[]}) {
   const lastSave = useAppSelector(selectLastSave);
   const savedId = useAppSelector(selectLastSavedId);
   const savedIndex = entries.findIndex(({rule}) => rule?.id === savedId);
-  const revealedSaveRef = useRef<typeof lastSave>(null);
+  const handledSaveRef = useRef<typeof lastSave>(null);
 
-  function revealSavedRule() {
+  function scrollToSavedRule() {
     const list = listRef.current;
-    const isPending = savedIndex >= 0 && revealedSaveRef.current !== lastSave;
+    const isPending = savedIndex >= 0 && handledSaveRef.current !== lastSave;
     // A covered screen can have no size until after it has regained focus.
     if (isPending && list && list.getWindowSize().height > 0) {
-      revealedSaveRef.current = lastSave;
+      handledSaveRef.current = lastSave;
       list.scrollToIndex({index: savedIndex, viewPosition: 0.5});
     }
   }
-  useEffect(revealSavedRule, [lastSave, savedIndex]);
+  useEffect(scrollToSavedRule, [lastSave, savedIndex]);
 
   return (
     <>
@@ -152,6 +153,7 @@ export function RuleList({entries}: {entries: RuleEntry[]}) {
         ref={listRef}
         data={entries}
         numColumns={columnCount}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}
         ListHeaderComponent={ListHeader}
@@ -161,7 +163,7 @@ export function RuleList({entries}: {entries: RuleEntry[]}) {
           paddingBottom: columnStyle.paddingBottom,
           paddingHorizontal: columnStyle.paddingHorizontal - CELL_PADDING,
         }}
-        onCommitLayoutEffect={revealSavedRule}
+        onCommitLayoutEffect={scrollToSavedRule}
       />
     </>
   );

@@ -34,7 +34,7 @@ function RuleMenuSheet({entry, name, onClose}: SheetProps) {
   // Cancel takes the position of the Delete row, so a double tap deletes nothing.
   if (isConfirming) {
     return (
-      <Sheet title={strings.rules.deleteTitle(name)} onClose={onClose}>
+      <Sheet title={strings.rules.formatDeleteTitle(name)} onClose={onClose}>
         <View style={styles.confirmation}>
           <BodyText tone="mutedText">{strings.rules.deleteMessage}</BodyText>
           <AppButton
@@ -66,7 +66,9 @@ function RuleMenuSheet({entry, name, onClose}: SheetProps) {
             testID="rule-menu-duplicate-row"
             icon="content-copy"
             title={strings.rules.duplicate}
-            subtitle={isFull ? strings.rules.full(MAX_RULE_COUNT) : undefined}
+            subtitle={
+              isFull ? strings.rules.describeLimit(MAX_RULE_COUNT) : undefined
+            }
             disabled={isFull}
             onPress={() => openEditor({duplicateOfId: rule.id})}
           />
@@ -95,7 +97,7 @@ export function RuleMenu({entry}: {entry: RuleEntry}) {
         testID={`rule-${entry.id}-menu-button`}
         icon="dots-vertical"
         color={colors.mutedText}
-        label={strings.rules.buttonLabel(strings.rules.more, name)}
+        label={strings.rules.formatButtonLabel(strings.rules.more, name)}
         disabled={!isReachable}
         onPress={() => setIsOpen(true)}
       />

@@ -2,11 +2,6 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import {BodyText} from 'components';
 import type {Phrase} from 'domain/rulePhrase';
 
-/** A no-break space keeps a number on the same line as its unit. */
-function attachUnits(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
-}
-
 export function SentenceText({
   sentence,
   ...props
@@ -16,7 +11,7 @@ export function SentenceText({
       {sentence.map(({text, isEmphasized}, index) =>
         isEmphasized ? (
           <Text key={index} style={styles.emphasis}>
-            {attachUnits(text)}
+            {text}
           </Text>
         ) : (
           text

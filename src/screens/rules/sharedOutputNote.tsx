@@ -12,14 +12,14 @@ type Props = {outputs: OutputKey[]; kitRuleId: string | null};
 function selectNoteText(state: RootState, {outputs, kitRuleId}: Props) {
   const lockedOutput = outputs.find(key => selectIsOutputLocked(state, key));
   if (lockedOutput) {
-    return strings.rules.sharedWithPot(lockedOutput);
+    return strings.rules.describePotConflict(lockedOutput);
   }
   const entries = selectRuleEntries(state) ?? [];
   const otherRules = listOtherEnabledRules(entries, kitRuleId);
   for (const key of outputs) {
     const [first, ...rest] = otherRules.filter(rule => drivesOutput(rule, key));
     if (first) {
-      return strings.rules.sharedWithRules(key, first.name, rest.length);
+      return strings.rules.describeRuleConflict(key, first.name, rest.length);
     }
   }
   return null;

@@ -22,7 +22,7 @@ export function UnsupportedRuleCard({entry}: {entry: RuleEntry}) {
         <StatusLabel dotColor={accents.amber}>
           {strings.rules.unsupported}
         </StatusLabel>
-        {entry.id !== null && <RuleMenu entry={entry} />}
+        {entry.id !== null && <RuleMenu key={entry.id} entry={entry} />}
       </View>
     </Card>
   );

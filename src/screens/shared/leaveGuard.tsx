@@ -1,13 +1,10 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {useState} from 'react';
+import {useNavigation, type NavigationAction} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {ConfirmDialog} from 'components';
 
 type Props = {
-  isActive: boolean;
+  /** A function is called at the moment of leaving, so the caller need not render when its result changes. */
+  isActive: boolean | (() => boolean);
   title: string;
   message: string;
   confirmTitle: string;
@@ -20,7 +17,16 @@ export function LeaveGuard({isActive, ...texts}: Props) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(isActive, ({data}) => setBlockedAction(data.action));
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (typeof isActive === 'function' ? isActive() : isActive) {
+          event.preventDefault();
+          setBlockedAction(event.data.action);
+        }
+      }),
+    [navigation, isActive],
+  );
   return (
     blockedAction && (
       <ConfirmDialog
@@ -29,6 +35,7 @@ export function LeaveGuard({isActive, ...texts}: Props) {
         onCancel={() => setBlockedAction(null)}
         onConfirm={() => {
           setBlockedAction(null);
+          // The navigator emits `beforeRemove` only once for each action.
           navigation.dispatch(blockedAction);
         }}
       />

@@ -1,5 +1,6 @@
 import {STARTER_PROJECTS} from 'domain/starterProjects';
 import {strings} from 'strings';
+import {failRoute} from '../../helpers/routeFaults';
 import {createRule} from '../../helpers/rules';
 import {createLargestRule, createRules} from '../../helpers/sampleRules';
 
@@ -43,13 +44,6 @@ async function editRule(session, rule, otherRules = []) {
   await openRules(session, [rule, ...otherRules]);
   await session.tap(`rule-${rule.id}-edit-button`);
   await session.getByTestId('rule-name-input').waitFor();
-}
-
-function failRuleReads(kit) {
-  kit.intercept(
-    ({path}, response) =>
-      path === '/api/rules' && Boolean(response.writeHead(500).end()),
-  );
 }
 
 export const scenes = [
@@ -117,14 +111,14 @@ export const scenes = [
     async arrange(session) {
       await openRules(session, createThreeRules());
       await session.waitForText('3 of 16 rules');
-      failRuleReads(session.kit);
+      failRoute(session.kit, 'GET /api/rules');
       await session.waitForText('out of date');
     },
   },
   {
     name: 'rules-load-failed',
     async arrange(session) {
-      failRuleReads(session.kit);
+      failRoute(session.kit, 'GET /api/rules');
       await openRules(session);
     },
   },

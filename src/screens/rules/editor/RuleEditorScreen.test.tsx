@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {AccessibilityInfo, BackHandler} from 'react-native';
 import {dragSlider, pressByTestId} from '../../../../test/helpers/app';
 import {createRule} from '../../../../test/helpers/rules';
 import {
@@ -108,6 +108,27 @@ describe('editing', () => {
     ).toBeVisible();
     expect(screen.getByText('Type a number.')).toBeVisible();
     expect(kit.requests.filter(({method}) => method !== 'GET')).toEqual([]);
+  });
+
+  test('Save without a condition or a timer announces the error', async () => {
+    await editRule();
+
+    await pressInOrder('condition-0-remove-button', 'rule-save-button');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Add a condition or a timer, so the rule knows when to run.',
+    );
+  });
+
+  test('an operator is chosen by its name', async () => {
+    await editRule();
+
+    fireEvent.press(screen.getByText('at most'));
+
+    expect(screen.getByRole('radio', {name: 'at most'})).toBeChecked();
+    expect(screen.getByTestId('rule-sentence')).toHaveTextContent(
+      /at most 28 °C/,
+    );
   });
 
   test('warns of a threshold out of range and of a contradiction', async () => {

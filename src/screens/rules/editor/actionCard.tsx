@@ -102,7 +102,9 @@ function TryButton({index, target}: {index: number; target: OutputKey}) {
   async function tryAction() {
     const action = editorStore.getState().draft.actions[index];
     if (action && (await dispatch(sendCommand(action)))) {
-      const text = strings.ruleEditor.tried(joinPhrase(describeAction(action)));
+      const text = strings.ruleEditor.describeSentAction(
+        joinPhrase(describeAction(action)),
+      );
       dispatch(toastRequested({text, tone: 'info'}));
     }
   }
@@ -113,7 +115,7 @@ function TryButton({index, target}: {index: number; target: OutputKey}) {
       variant="plain"
       icon="play"
       title={strings.ruleEditor.try}
-      label={strings.ruleEditor.tryLabel(strings.cardNames[target])}
+      label={strings.ruleEditor.formatTryLabel(strings.cardNames[target])}
       disabled={!canSend}
       onPress={tryAction}
     />
@@ -146,7 +148,9 @@ export function ActionCard({
         {isRemovable && (
           <RemoveButton
             testID={`action-${index}-remove-button`}
-            label={strings.ruleEditor.removeAction(strings.cardNames[target])}
+            label={strings.ruleEditor.formatRemoveActionLabel(
+              strings.cardNames[target],
+            )}
             onPress={() => dispatch(itemRemoved({list: 'actions', index}))}
           />
         )}

@@ -18,13 +18,16 @@ function describeReason({reason, kitName}: Props) {
       return {
         icon: SENSORS[reason.sensor].icon,
         title: ruleEditor.sensorMissingTitle,
-        message: ruleEditor.sensorMissing(kitName, cardNames[reason.sensor]),
+        message: ruleEditor.describeMissingSensor(
+          kitName,
+          cardNames[reason.sensor],
+        ),
       };
     case 'kitFull':
       return {
         icon: 'tray-full',
         title: rules.fullTitle,
-        message: rules.full(MAX_RULE_COUNT),
+        message: rules.describeLimit(MAX_RULE_COUNT),
       } as const;
     case 'ruleNotFound':
       return {

@@ -1,9 +1,8 @@
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Card, ChoiceChips, type Choice} from 'components';
+import {View} from 'react-native';
+import {Card, ChoiceChips} from 'components';
 import {formatReading, getSensorUnit} from 'domain/readings';
-import {joinPhrase} from 'domain/rulePhrase';
-import {OPERATORS, type Operator} from 'domain/rules';
+import {BOOLEAN_OPERATORS, OPERATORS} from 'domain/rules';
 import {createDefaultCondition} from 'domain/ruleSource';
 import {SENSORS, type SensorKey} from 'domain/sensors';
 import {strings} from 'strings';
@@ -14,107 +13,60 @@ import {useEditorDispatch, useEditorSelector} from './editorStore';
 import {editorStyles} from './editorStyles';
 import {useFieldError, useFieldRef} from './fieldErrors';
 import {NumberField} from './numberField';
+import {OperatorPicker} from './operatorPicker';
 import {PartButton, RemoveButton} from './partButtons';
 import {SensorSheet} from './partSheets';
 
-/** In a narrower window, six 44 pt chips would wrap as five and one. */
-const MIN_WIDTH_FOR_SIX_CHIPS = 344;
-
 type Props = {index: number; sensor: SensorKey};
 
-const NUMBER_OPERATOR_CHOICES = OPERATORS.map(op => ({
-  value: op,
-  title: strings.ruleEditor.operatorSymbols[op],
-  label: joinPhrase(strings.ruleSentence.comparisons[op].state),
-}));
-
-const BOOLEAN_OPERATOR_CHOICES = (['==', '!='] as const).map(op => {
-  const {operatorSymbols, booleanOperators} = strings.ruleEditor;
-  const label = booleanOperators[op];
-  return {value: op, title: `${operatorSymbols[op]} ${label}`, label};
-});
-
-function OperatorChips({
-  index,
-  choices,
-}: {
-  index: number;
-  choices: Choice<Operator>[];
-}) {
+function NumberComparison({index, sensor}: Props) {
   const dispatch = useEditorDispatch();
-  const selected = useEditorSelector(({draft}) => draft.conditions[index]?.op);
-  return (
-    <ChoiceChips
-      label={strings.ruleEditor.comparison}
-      choices={choices.map(choice => ({
-        ...choice,
-        testID: `condition-${index}-op-${choice.value}`,
-      }))}
-      value={selected}
-      onChange={op => dispatch(conditionChanged({index, changes: {op}}))}
-    />
-  );
-}
-
-function ValueInput({index, sensor}: Props) {
-  const dispatch = useEditorDispatch();
-  const value = useEditorSelector(({draft}) => draft.conditions[index]?.value);
-  const label = strings.ruleEditor.threshold(strings.cardNames[sensor]);
-  const changeValue = (newValue: string | boolean) =>
-    dispatch(conditionChanged({index, changes: {value: newValue}}));
-  return typeof value === 'boolean' ? (
-    <ChoiceChips
-      label={label}
-      choices={[true, false].map(choice => ({
-        value: choice,
-        title: strings.ruleEditor.booleanChoice(
-          formatReading(sensor, choice),
-          choice,
-        ),
-        testID: `condition-${index}-${choice}-option`,
-      }))}
-      value={value}
-      onChange={changeValue}
-    />
-  ) : (
-    <NumberField
-      testID={`condition-${index}-value-input`}
-      field={`threshold-${index}`}
-      label={label}
-      value={value ?? ''}
-      unit={getSensorUnit(sensor)}
-      onChange={changeValue}
-    />
-  );
-}
-
-function NumberComparison(props: Props) {
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SIX_CHIPS;
-  const choices = NUMBER_OPERATOR_CHOICES;
-  const rows = isNarrow ? [choices.slice(0, 3), choices.slice(3)] : [choices];
   return (
     <>
-      <View style={styles.operatorRows}>
-        {rows.map((row, rowIndex) => (
-          <OperatorChips key={rowIndex} index={props.index} choices={row} />
-        ))}
-      </View>
+      <OperatorPicker index={index} operators={OPERATORS} />
       <View style={editorStyles.wrappingRow}>
-        <ValueInput {...props} />
-        <ConditionStatus {...props} />
+        <NumberField
+          testID={`condition-${index}-value-input`}
+          field={`threshold-${index}`}
+          label={strings.ruleEditor.formatValueLabel(strings.cardNames[sensor])}
+          unit={getSensorUnit(sensor)}
+          selectText={({draft}) => String(draft.conditions[index]?.value ?? '')}
+          onChange={value =>
+            dispatch(conditionChanged({index, changes: {value}}))
+          }
+        />
+        <ConditionStatus index={index} sensor={sensor} />
       </View>
-      <RangeWarning {...props} />
+      <RangeWarning index={index} sensor={sensor} />
     </>
   );
 }
 
-function BooleanComparison(props: Props) {
+function BooleanComparison({index, sensor}: Props) {
+  const dispatch = useEditorDispatch();
+  const selectedValue = useEditorSelector(
+    ({draft}) => draft.conditions[index]?.value,
+  );
   return (
     <>
-      <OperatorChips index={props.index} choices={BOOLEAN_OPERATOR_CHOICES} />
-      <ValueInput {...props} />
+      <OperatorPicker index={index} operators={BOOLEAN_OPERATORS} />
+      <ChoiceChips
+        label={strings.ruleEditor.formatValueLabel(strings.cardNames[sensor])}
+        choices={[true, false].map(value => ({
+          value,
+          title: strings.ruleEditor.formatBooleanChoice(
+            formatReading(sensor, value),
+            value,
+          ),
+          testID: `condition-${index}-${value}-option`,
+        }))}
+        value={selectedValue}
+        onChange={value =>
+          dispatch(conditionChanged({index, changes: {value}}))
+        }
+      />
       <View style={editorStyles.wrappingRow}>
-        <ConditionStatus {...props} />
+        <ConditionStatus index={index} sensor={sensor} />
       </View>
     </>
   );
@@ -143,7 +95,9 @@ export function ConditionCard({index}: {index: number}) {
         />
         <RemoveButton
           testID={`condition-${index}-remove-button`}
-          label={strings.ruleEditor.removeCondition(strings.cardNames[sensor])}
+          label={strings.ruleEditor.formatRemoveConditionLabel(
+            strings.cardNames[sensor],
+          )}
           onPress={() => dispatch(itemRemoved({list: 'conditions', index}))}
         />
       </View>
@@ -163,5 +117,3 @@ export function ConditionCard({index}: {index: number}) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({operatorRows: {gap: 6}});

@@ -15,7 +15,7 @@ import {selectLiveReading, selectLiveReadingText} from './liveReading';
 
 type Props = {index: number; sensor: SensorKey};
 
-const VERDICTS = {
+const RESULT_STYLES = {
   true: {
     icon: 'check-circle',
     tone: 'success',
@@ -46,8 +46,8 @@ export function ConditionStatus({index, sensor}: Props) {
   const {icon, tone, title} = useEditorSelector(state => {
     const condition = selectCondition(state, index);
     return condition && reading !== null
-      ? VERDICTS[`${evaluateCondition(condition, reading)}`]
-      : VERDICTS.unknown;
+      ? RESULT_STYLES[`${evaluateCondition(condition, reading)}`]
+      : RESULT_STYLES.unknown;
   });
   return (
     <View testID={`condition-${index}-status`} accessible style={styles.row}>
@@ -61,7 +61,7 @@ export function ConditionStatus({index, sensor}: Props) {
         <CaptionText style={styles.reading}>
           {reading === null
             ? readingText
-            : strings.ruleEditor.reading(readingText)}
+            : strings.ruleEditor.formatReading(readingText)}
         </CaptionText>
       </View>
     </View>
@@ -80,7 +80,7 @@ export function RangeWarning({index, sensor}: Props) {
   const max = formatThreshold(sensor, definition.max);
   return (
     <Note tone="warning">
-      {strings.ruleEditor.outOfRange(definition.min, max)}
+      {strings.ruleEditor.describeRange(definition.min, max)}
     </Note>
   );
 }

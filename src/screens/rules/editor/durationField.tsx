@@ -7,37 +7,26 @@ import {useEditorDispatch, useEditorSelector} from './editorStore';
 import {editorStyles} from './editorStyles';
 import {NumberField} from './numberField';
 
-type Props = {field: 'delay' | 'interval'};
-
-function AmountField({field}: Props) {
-  const dispatch = useEditorDispatch();
-  const amount = useEditorSelector(state => state.draft[field].amount);
-  return (
-    <NumberField
-      testID={`${field}-input`}
-      field={field}
-      label={strings.ruleEditor[field]}
-      value={amount}
-      onChange={text =>
-        dispatch(durationChanged({field, changes: {amount: text}}))
-      }
-    />
-  );
-}
-
-export function DurationField({field}: Props) {
+export function DurationField({field}: {field: 'delay' | 'interval'}) {
   const dispatch = useEditorDispatch();
   const selectedUnit = useEditorSelector(state => state.draft[field].unit);
   return (
     <View style={editorStyles.wrappingRow}>
-      <AmountField field={field} />
+      <NumberField
+        testID={`${field}-input`}
+        field={field}
+        label={strings.ruleEditor[field]}
+        selectText={state => String(state.draft[field].amount)}
+        onChange={amount =>
+          dispatch(durationChanged({field, changes: {amount}}))
+        }
+      />
       <View style={editorStyles.fill}>
         <ChoiceChips
-          label={strings.ruleEditor.unit(strings.ruleEditor[field])}
+          label={strings.ruleEditor.formatUnitLabel(strings.ruleEditor[field])}
           choices={DURATION_UNITS[field].map(unit => ({
             value: unit,
-            title: strings.ruleSentence.durationUnits[unit],
-            label: strings.ruleEditor.unitNames[unit],
+            title: strings.ruleEditor.unitNames[unit],
             testID: `${field}-unit-${unit}`,
           }))}
           value={selectedUnit}

@@ -13,7 +13,8 @@ export function EditorNotice() {
   const kitName = useAppSelector(state => selectDevice(state)?.name);
   const isOtherKit = useEditorSelector(state => state.kitName !== kitName);
   const saveError = useEditorSelector(state => state.saveError);
-  const failureText = saveError && strings.ruleEditor.saveFailed(saveError);
+  const failureText =
+    saveError && strings.ruleEditor.describeSaveFailure(saveError);
 
   useEffect(() => {
     if (failureText) {
@@ -34,7 +35,7 @@ export function EditorNotice() {
       <ReconnectingBanner message={strings.ruleEditor.offline} />
       {isReachable && isOtherKit && kitName && (
         <Banner tone="warning" icon="swap-horizontal">
-          {strings.ruleEditor.kitReplaced(kitName)}
+          {strings.ruleEditor.describeReplacedKit(kitName)}
         </Banner>
       )}
     </>

@@ -1,25 +1,29 @@
 import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {TextField} from 'components';
-import type {DraftError, DraftField, NumberDraft} from 'domain/ruleDraft';
+import type {DraftError, DraftField} from 'domain/ruleDraft';
+import type {EditorState} from './editorSlice';
+import {useEditorSelector} from './editorStore';
 import {useFieldError, useFieldRef} from './fieldErrors';
 
-const FIELD_WIDTH = 116;
+const FIELD_WIDTH = 88;
+const UNIT_WIDTH = 28;
 
 // The numeric keypads of iOS have no minus sign.
 const KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** Whether the next keystroke could fix the error: "-" precedes "-5", and "1" precedes "15". */
-function isUnfinished(error: DraftError, value: NumberDraft): boolean {
+function isUnfinished(error: DraftError, text: string): boolean {
   const isRangeError = error === 'delayRange' || error === 'intervalRange';
-  return isRangeError || /^\W*$/.test(String(value));
+  return isRangeError || /^\W*$/.test(text);
 }
 
 type Props = {
   field: DraftField;
   label: string;
-  value: NumberDraft;
   unit?: string;
+  /** The field subscribes to its own text, so a keystroke does not render its parent. */
+  selectText(state: EditorState): string;
   onChange(text: string): void;
   testID: string;
 };
@@ -28,22 +32,22 @@ type Props = {
 export function NumberField({
   field,
   label,
-  value,
   unit,
+  selectText,
   onChange,
   testID,
 }: Props) {
   const {fontScale} = useWindowDimensions();
-  const error = useFieldError(field, code => isUnfinished(code, value));
+  const width = (FIELD_WIDTH + (unit ? UNIT_WIDTH : 0)) * fontScale;
+  const text = useEditorSelector(selectText);
+  const error = useFieldError(field, code => isUnfinished(code, text));
   return (
-    <View
-      ref={useFieldRef(field)}
-      style={error ? styles.invalid : {width: FIELD_WIDTH * fontScale}}>
+    <View ref={useFieldRef(field)} style={error ? styles.invalid : {width}}>
       <TextField
         testID={testID}
         label={label}
         isLabelHidden
-        value={String(value)}
+        value={text}
         suffix={unit}
         error={error}
         keyboardType={KEYBOARD_TYPE}

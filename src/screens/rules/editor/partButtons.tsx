@@ -16,7 +16,7 @@ export function PartButton({id, onPress, testID}: ButtonProps & {id: CardId}) {
     <Pressable
       testID={testID}
       role="button"
-      aria-label={strings.ruleEditor.changePart(name)}
+      aria-label={strings.ruleEditor.formatChangeLabel(name)}
       onPress={() => onPress()}
       style={({pressed}) => [styles.button, pressed && styles.pressed]}>
       <PartIcon id={id} />

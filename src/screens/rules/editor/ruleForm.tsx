@@ -12,16 +12,20 @@ import {buildRuleLogic, type DraftField} from 'domain/ruleDraft';
 import {joinPhrase} from 'domain/rulePhrase';
 import {MAX_RULE_NAME_LENGTH} from 'domain/rules';
 import {describeRule} from 'domain/ruleSentence';
+import {LeaveGuard} from 'screens/shared/leaveGuard';
 import {strings} from 'strings';
 import {layout} from 'theme';
 import {SentenceText} from '../sentenceText';
 import {MAX_CONTENT_WIDTH, useColumnCount} from '../useColumnCount';
 import {ActionSection} from './actionSection';
 import {EditorNotice} from './editorNotice';
-import {draftChanged} from './editorSlice';
-import {useEditorDispatch, useEditorSelector} from './editorStore';
+import {draftChanged, selectHasUnsavedChanges} from './editorSlice';
+import {
+  useEditorDispatch,
+  useEditorSelector,
+  useEditorStore,
+} from './editorStore';
 import {FieldViewsContext, useFieldError, useFieldRef} from './fieldErrors';
-import {LeaveGuard} from './leaveGuard';
 import {RepeatSection} from './repeatSection';
 import {SaveButton} from './saveButton';
 import {TriggerSection} from './triggerSection';
@@ -84,6 +88,7 @@ function LockWhileSaving({children}: {children: ReactNode}) {
 
 export function RuleForm({title}: {title: string}) {
   const styles = useStyles();
+  const editorStore = useEditorStore();
   const {height, fontScale} = useWindowDimensions();
   const {paddingHorizontal} = useColumnStyle(MAX_CONTENT_WIDTH);
   const isWide = useColumnCount(MIN_COLUMN_WIDTH) > 1;
@@ -140,7 +145,10 @@ export function RuleForm({title}: {title: string}) {
           </FieldViewsContext>
         </View>
       </ScrollColumn>
-      <LeaveGuard />
+      <LeaveGuard
+        isActive={() => selectHasUnsavedChanges(editorStore.getState())}
+        {...strings.ruleEditor.leave}
+      />
     </ScreenFrame>
   );
 }

@@ -59,7 +59,9 @@ export function SaveButton({onInvalid}: {onInvalid(field: DraftField): void}) {
       );
       onInvalid(field);
     } else if (isKitFull && !isOnKit) {
-      editorStore.dispatch(saveFailed(strings.rules.full(MAX_RULE_COUNT)));
+      editorStore.dispatch(
+        saveFailed(strings.rules.describeLimit(MAX_RULE_COUNT)),
+      );
     } else {
       sendDraft();
     }

@@ -37,7 +37,7 @@ function ContradictionWarning() {
   return (
     sensor && (
       <Banner tone="warning" icon="alert-outline">
-        {strings.ruleEditor.contradiction(
+        {strings.ruleEditor.describeContradiction(
           strings.ruleSentence.sensorNouns[sensor],
         )}
       </Banner>
