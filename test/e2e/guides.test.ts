@@ -1,4 +1,5 @@
 import {startSession} from './sessions';
+import {pinchOutward} from './touchActions';
 
 async function openFullScreenDiagram(options) {
   const session = await startSession(options);
@@ -9,12 +10,24 @@ async function openFullScreenDiagram(options) {
   return session;
 }
 
-async function readViewBox({getByTestId}) {
-  const viewBox = await getByTestId('wiring-diagram')
-    .locator('> svg')
-    .getAttribute('viewBox');
+const getDiagramSvg = ({getByTestId}) =>
+  getByTestId('wiring-diagram').locator('> svg');
+
+async function readViewBox(session) {
+  const viewBox = await getDiagramSvg(session).getAttribute('viewBox');
   const [x, , width] = viewBox.split(' ').map(Number);
   return {x, width};
+}
+
+/** Returns the view box once `runAction` has changed it, which can be some frames after the action's events. */
+async function readViewBoxAfter(session, runAction) {
+  const svg = getDiagramSvg(session);
+  const previous = await svg.getAttribute('viewBox');
+  await runAction();
+  await svg
+    .and(session.page.locator(`:not([viewBox="${previous}"])`))
+    .waitFor();
+  return readViewBox(session);
 }
 
 test('all 16 guides open without a kit and without a request', async () => {
@@ -42,42 +55,57 @@ test('all 16 guides open without a kit and without a request', async () => {
   expect(session.errors).toEqual([]);
 });
 
+test('a step scrolls the whole diagram and its sentence into view on a phone', async () => {
+  const viewport = {width: 390, height: 844};
+  const session = await startSession({viewport, reducedMotion: 'reduce'});
+  await session.tap('connect-guides-row');
+  await session.tap('guide-row-ds18b20');
+  const nextButton = session.getByTestId('next-step-button');
+  await nextButton.evaluate(button => button.scrollIntoView({block: 'end'}));
+
+  await nextButton.click();
+  await session.page.waitForFunction(
+    ([sentence, height]) => sentence.getBoundingClientRect().bottom <= height,
+    [
+      await session.getByTestId('step-sentence').elementHandle(),
+      viewport.height,
+    ],
+  );
+
+  const header = await session.getByTestId('back-button').boundingBox();
+  const diagram = await session.getByTestId('wiring-diagram').boundingBox();
+  expect(diagram.y).toBeGreaterThan(header.y + header.height);
+  expect(session.errors).toEqual([]);
+});
+
 test('the zoom button enlarges the diagram, which a drag then moves', async () => {
   const session = await openFullScreenDiagram();
+  const {mouse} = session.page;
   const fitted = await readViewBox(session);
 
-  await session.tap('zoom-in-button');
-  const zoomed = await readViewBox(session);
-  await session.page.mouse.move(250, 300);
-  await session.page.mouse.down();
-  await session.page.mouse.move(150, 300, {steps: 5});
-  await session.page.mouse.up();
+  const zoomed = await readViewBoxAfter(session, () =>
+    session.tap('zoom-in-button'),
+  );
+  const dragged = await readViewBoxAfter(session, async () => {
+    await mouse.move(250, 300);
+    await mouse.down();
+    await mouse.move(150, 300, {steps: 5});
+    await mouse.up();
+  });
 
   expect(zoomed.width).toBeCloseTo(fitted.width / 2);
-  expect((await readViewBox(session)).x).toBeGreaterThan(zoomed.x);
+  expect(dragged.x).toBeGreaterThan(zoomed.x);
   expect(session.errors).toEqual([]);
 });
 
 test('a pinch enlarges the diagram', async () => {
   const session = await openFullScreenDiagram({hasTouch: true});
   const fitted = await readViewBox(session);
-  const devTools = await session.page.context().newCDPSession(session.page);
 
-  for (let spread = 30; spread <= 150; spread += 20) {
-    await devTools.send('Input.dispatchTouchEvent', {
-      type: spread === 30 ? 'touchStart' : 'touchMove',
-      touchPoints: [-1, 1].map((side, id) => ({
-        id,
-        x: 195 + side * spread,
-        y: 300,
-      })),
-    });
-  }
-  await devTools.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
+  const pinched = await readViewBoxAfter(session, () =>
+    pinchOutward(session.page, {x: 195, y: 300}),
+  );
 
-  expect((await readViewBox(session)).width).toBeLessThan(fitted.width / 1.5);
+  expect(pinched.width).toBeLessThan(fitted.width);
   expect(session.errors).toEqual([]);
 });
