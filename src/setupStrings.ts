@@ -26,9 +26,10 @@ export const setupStrings = {
     themeSection: 'Theme',
     appSection: 'App',
     needsKit: 'Connect to a kit first',
+    formatDeviceDetail: (name: string) => `${name} · Details and copy set-up`,
     calibrationDetail: 'Teach the soil sensor dry and wet',
     firmware: 'Firmware',
-    installedFirmware: (version: string) => `Installed: ${version}`,
+    formatInstalledFirmware: (version: string) => `Installed: ${version}`,
     firmwareWithoutKit: 'Connect to see the kit’s version',
     themes: {
       system: 'System',
@@ -39,7 +40,7 @@ export const setupStrings = {
     noSavedAddress: 'None yet. It is saved when you connect.',
     forget: 'Forget',
     forgetLabel: 'Forget the saved address',
-    forgotten: (address: string) => `${address} is forgotten.`,
+    formatForgotten: (address: string) => `${address} is forgotten.`,
     about: 'About',
     aboutDetail: 'Privacy and open-source licences',
     version: 'Version',
@@ -50,12 +51,13 @@ export const setupStrings = {
     noKit: 'Connect to see which kit it is and which sensors it has.',
     identify: 'Identify',
     identifyHint: 'Beeps, so that you can tell which kit this is.',
-    identified: (name: string) => `${name} is the kit that beeped.`,
+    formatIdentified: (name: string) => `${name} is the kit that beeped.`,
     model: 'Model',
     address: 'Address',
     responseTime: 'Response time',
     notReported: 'Not reported',
-    sensors: (count: number, total: number) => `Sensors: ${count} of ${total}`,
+    formatSensorCount: (count: number, total: number) =>
+      `Sensors: ${count} of ${total}`,
   },
 
   calibration: {
@@ -90,7 +92,7 @@ export const setupStrings = {
     },
     recapture: 'Recapture',
     notCaptured: 'Not captured',
-    captured: (raw: number) => `Captured ${raw}`,
+    formatCaptured: (raw: number) => `Captured ${raw}`,
     rawPlaceholder: '0 to 4095',
     rawErrors: {
       empty: 'This value is missing.',
@@ -98,14 +100,14 @@ export const setupStrings = {
       outOfRange: 'A raw value is from 0 to 4095.',
     } satisfies Record<SoilRawError, string>,
     tooClose: 'Readings too close; retry',
-    tooCloseDetail: (minSpan: number) =>
+    formatMinSpan: (minSpan: number) =>
       `Dry and wet must be at least ${minSpan} apart.`,
-    saveFailed: (reason: string) =>
+    formatSaveFailure: (reason: string) =>
       `${reason} Your values are still here, so try Save again.`,
     saved: 'The kit is using these values.',
     otherKit: 'This is a different kit now, so take both readings again.',
     present: 'On the kit now',
-    presentValues: (dryRaw: number, wetRaw: number) =>
+    formatValues: (dryRaw: number, wetRaw: number) =>
       `Dry ${dryRaw} · Wet ${wetRaw}`,
     notCalibrated: 'Not calibrated yet',
     leave: {
@@ -120,7 +122,7 @@ export const setupStrings = {
     title: 'Potentiometer mapping',
     noKit: 'Connect to let the kit’s knob control an output.',
     targets: potTargetNames,
-    describe({enabled, target}: PotMapping): string {
+    formatMapping({enabled, target}: PotMapping): string {
       if (target === 'none') {
         return 'Off';
       }
@@ -130,13 +132,15 @@ export const setupStrings = {
     enable: 'Use the knob',
     chooseTarget: 'Choose what it controls below',
     paused: 'Off, so the Dashboard is in control',
-    locks: (cardName: string) => `The ${cardName} card is locked`,
+    formatLock: (cardName: string) => `The ${cardName} card is locked`,
     controlsNothing: 'Not controlling anything',
-    describeLevel: (target: PotTarget, level: number) =>
+    formatLevel: (target: PotTarget, level: number) =>
       `${potTargetNames[target]}: about ${level}${potTargetUnits[target] ?? ''}`,
     loading: 'Reading the mapping…',
-    readFailed: (reason: string) => `The mapping couldn’t be read. ${reason}`,
-    writeFailed: (reason: string) => `Mapping: ${reason}`,
+    formatReadFailure: (reason: string) =>
+      `The mapping couldn’t be read. ${reason}`,
+    formatWriteFailure: (reason: string) =>
+      `The mapping wasn’t confirmed. ${reason}`,
   },
 
   copySetup: {
@@ -145,7 +149,7 @@ export const setupStrings = {
     rowDetail: 'Rules and potentiometer mapping',
     reading: 'Reading the kit’s set-up…',
     readFailedTitle: 'The set-up couldn’t be read',
-    readFailed: (reason: string) => `${reason} Nothing was changed.`,
+    formatReadFailure: (reason: string) => `${reason} Nothing was changed.`,
     emptyTitle: 'Nothing to copy yet',
     empty: 'Make a rule or map the potentiometer on this kit first.',
     openRules: 'Go to Rules',
@@ -155,7 +159,7 @@ export const setupStrings = {
     nextAddressHint: 'Type the address of the kit to copy to.',
     contents: 'What is copied',
     calibrationNote:
-      'Calibration isn’t copied, because every soil sensor is different. A kit’s own rules are never changed.',
+      'Calibration isn’t copied, and a kit’s own rules are never changed.',
     history: 'Kits so far',
     kitComplete: 'Done',
     kitIncomplete: 'Not finished',
@@ -163,21 +167,23 @@ export const setupStrings = {
     sameKit: 'Type the address of a different kit.',
     anotherKit: 'Choose another kit',
     done: 'Done',
-    copy: (count: number) => `Apply ${formatCount(count, 'change')}`,
+    formatApplyTitle: (count: number) =>
+      `Apply ${formatCount(count, 'change')}`,
     copyRest: 'Copy the rest',
-    startCopies: (count: number) => `Start ${formatCount(count, 'rule')}`,
-    startCopiesDetail: (name: string) =>
+    formatStartTitle: (count: number) => `Start ${formatCount(count, 'rule')}`,
+    formatStartDetail: (name: string) =>
       `Only rules that are running on ${name}.`,
     notices: {
       review:
         'Nothing is sent until you apply. Copied rules don’t start by themselves.',
       outdated: 'This kit changed a moment ago. Check the list again.',
-      checkFailed: (reason: string) => `${reason} Nothing more was sent.`,
-      progress: (count: number, total: number) =>
+      formatCheckFailure: (reason: string) =>
+        `${reason} Nothing more was sent.`,
+      formatProgress: (count: number, total: number) =>
         `Copying… ${count} of ${total} done.`,
-      partial: (count: number, total: number) =>
+      formatPartialResult: (count: number, total: number) =>
         `${count} of ${formatCount(total, 'change')} made. Nothing is added twice if you try again.`,
-      complete(changeCount: number, skippedCount: number): string {
+      formatResult(changeCount: number, skippedCount: number): string {
         const changes =
           changeCount > 0
             ? `${formatCount(changeCount, 'change')} made.`
@@ -189,12 +195,15 @@ export const setupStrings = {
     },
     statuses: {
       toAdd: 'Will be added',
-      toChange: (previous: string) => `Will change from “${previous}”`,
+      formatPlannedChange: (previous: string) =>
+        `Will change from “${previous}”`,
       added: 'Added',
       changed: 'Changed',
+      disabled: 'Switched off',
       notSent: 'Not sent yet',
-      failed: (reason: string) => `Not confirmed. ${reason}`,
-      missingSensor: (name: string) => `Skipped: ${name} isn’t on this kit`,
+      formatFailure: (reason: string) => `Not confirmed. ${reason}`,
+      formatMissingSensor: (name: string) =>
+        `Skipped: ${name} isn’t on this kit`,
     },
     skipReasons: {
       alreadyPresent: 'Already on this kit',
@@ -204,11 +213,6 @@ export const setupStrings = {
       sourceUnreadable: 'Skipped: it couldn’t be read from the first kit',
       destinationUnreadable: 'Skipped: this kit’s mapping couldn’t be read',
     } satisfies Record<SkipReason, string>,
-    runStates: {
-      running: 'Running',
-      needsStart: 'Needs Start',
-      disabled: 'Switched off',
-    },
     leave: {
       title: 'Stop copying?',
       message:

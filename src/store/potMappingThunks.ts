@@ -61,7 +61,7 @@ export function changePotMapping(mapping: PotMapping): AppThunk {
   return dispatch => {
     dispatch(
       savePotMapping(mapping, failure => {
-        const text = strings.potMapping.writeFailed(
+        const text = strings.potMapping.formatWriteFailure(
           strings.describeFailure(failure),
         );
         dispatch(toastRequested({text, tone: 'error'}));

@@ -5,7 +5,6 @@ import {
   ListRow,
   RadioRow,
   ScreenFrame,
-  ScrollColumn,
   SectionLabel,
 } from 'components';
 import {APP_VERSION} from 'config';
@@ -24,6 +23,7 @@ import {
 } from 'store/preferencesSlice';
 import {toastRequested} from 'store/toastSlice';
 import {strings} from 'strings';
+import {ColumnPair, WideScrollColumn} from './wideLayout';
 
 const THEME_ICONS: Record<ThemePreference, IconName> = {
   system: 'theme-light-dark',
@@ -31,52 +31,57 @@ const THEME_ICONS: Record<ThemePreference, IconName> = {
   dark: 'weather-night',
 };
 
-function KitRows() {
+function KitSection() {
   const navigation = useNavigation();
   const device = useAppSelector(selectDevice);
   const mapping = useAppSelector(selectPotMapping);
   const {needsKit} = strings.settings;
   const mappingText = mapping
-    ? strings.potMapping.describe(mapping)
+    ? strings.potMapping.formatMapping(mapping)
     : undefined;
   return (
-    <ListGroup>
-      <ListRow
-        testID="settings-device-row"
-        icon="chip"
-        title={strings.device.title}
-        subtitle={device?.name ?? needsKit}
-        onPress={() => navigation.navigate('Device')}
-      />
-      <ListRow
-        testID="settings-calibration-row"
-        icon={SENSORS.soil.icon}
-        title={strings.calibration.title}
-        subtitle={device ? strings.settings.calibrationDetail : needsKit}
-        onPress={() => navigation.navigate('Calibration')}
-      />
-      <ListRow
-        testID="settings-pot-mapping-row"
-        icon={SENSORS.pot.icon}
-        title={strings.potMapping.title}
-        subtitle={device ? mappingText : needsKit}
-        onPress={() => navigation.navigate('PotMapping')}
-      />
-      <ListRow
-        testID="settings-firmware-row"
-        icon="update"
-        title={strings.settings.firmware}
-        subtitle={
-          device
-            ? strings.settings.installedFirmware(
-                device.firmware || strings.common.noValue,
-              )
-            : strings.settings.firmwareWithoutKit
-        }
-        onPress={() => navigation.navigate('Firmware')}
-      />
-      <SavedAddressRow />
-    </ListGroup>
+    <>
+      <SectionLabel>{strings.settings.kitSection}</SectionLabel>
+      <ListGroup>
+        <ListRow
+          testID="settings-device-row"
+          icon="chip"
+          title={strings.device.title}
+          subtitle={
+            device ? strings.settings.formatDeviceDetail(device.name) : needsKit
+          }
+          onPress={() => navigation.navigate('Device')}
+        />
+        <ListRow
+          testID="settings-calibration-row"
+          icon={SENSORS.soil.icon}
+          title={strings.calibration.title}
+          subtitle={device ? strings.settings.calibrationDetail : needsKit}
+          onPress={() => navigation.navigate('Calibration')}
+        />
+        <ListRow
+          testID="settings-pot-mapping-row"
+          icon={SENSORS.pot.icon}
+          title={strings.potMapping.title}
+          subtitle={device ? mappingText : needsKit}
+          onPress={() => navigation.navigate('PotMapping')}
+        />
+        <ListRow
+          testID="settings-firmware-row"
+          icon="update"
+          title={strings.settings.firmware}
+          subtitle={
+            device
+              ? strings.settings.formatInstalledFirmware(
+                  device.firmware || strings.common.noValue,
+                )
+              : strings.settings.firmwareWithoutKit
+          }
+          onPress={() => navigation.navigate('Firmware')}
+        />
+        <SavedAddressRow />
+      </ListGroup>
+    </>
   );
 }
 
@@ -86,7 +91,7 @@ function SavedAddressRow() {
 
   function forgetAddress(savedAddress: string) {
     dispatch(appSettingsChanged({lastAddress: null, lastDeviceName: null}));
-    const text = strings.settings.forgotten(savedAddress);
+    const text = strings.settings.formatForgotten(savedAddress);
     dispatch(toastRequested({text, tone: 'info'}));
   }
 
@@ -111,62 +116,77 @@ function SavedAddressRow() {
   );
 }
 
-function ThemeRows() {
+function ThemeSection() {
   const dispatch = useAppDispatch();
   const selectedTheme = useAppSelector(selectThemePreference);
   return (
-    <ListGroup role="radiogroup" aria-label={strings.settings.themeSection}>
-      {THEME_PREFERENCES.map(theme => (
-        <RadioRow
-          key={theme}
-          testID={`theme-${theme}-option`}
-          icon={THEME_ICONS[theme]}
-          title={strings.settings.themes[theme]}
-          isSelected={theme === selectedTheme}
-          onPress={() => dispatch(appSettingsChanged({theme}))}
+    <>
+      <SectionLabel>{strings.settings.themeSection}</SectionLabel>
+      <ListGroup role="radiogroup" aria-label={strings.settings.themeSection}>
+        {THEME_PREFERENCES.map(theme => (
+          <RadioRow
+            key={theme}
+            testID={`theme-${theme}-option`}
+            icon={THEME_ICONS[theme]}
+            title={strings.settings.themes[theme]}
+            isSelected={theme === selectedTheme}
+            onPress={() => dispatch(appSettingsChanged({theme}))}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+function AppSection() {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionLabel>{strings.settings.appSection}</SectionLabel>
+      <ListGroup>
+        <ListRow
+          testID="settings-layout-row"
+          icon="view-dashboard-edit-outline"
+          title={strings.dashboard.editLayout}
+          subtitle={strings.dashboard.editLayoutDetail}
+          onPress={() => navigation.navigate('DashboardLayout')}
         />
-      ))}
-    </ListGroup>
+        <ListRow
+          testID="settings-about-row"
+          icon="information-outline"
+          title={strings.settings.about}
+          subtitle={strings.settings.aboutDetail}
+          onPress={() => navigation.navigate('About')}
+        />
+        <ListRow
+          testID="settings-version-row"
+          icon="tag-outline"
+          title={strings.settings.version}
+          subtitle={APP_VERSION}
+        />
+      </ListGroup>
+    </>
   );
 }
 
 export function SettingsScreen() {
-  const navigation = useNavigation();
   return (
     <ScreenFrame>
       <TabHeader
         title={strings.tabs.settings}
         subtitle={<ConnectionStatus />}
       />
-      <ScrollColumn>
-        <SectionLabel>{strings.settings.kitSection}</SectionLabel>
-        <KitRows />
-        <SectionLabel>{strings.settings.themeSection}</SectionLabel>
-        <ThemeRows />
-        <SectionLabel>{strings.settings.appSection}</SectionLabel>
-        <ListGroup>
-          <ListRow
-            testID="settings-layout-row"
-            icon="view-dashboard-edit-outline"
-            title={strings.dashboard.editLayout}
-            subtitle={strings.dashboard.editLayoutDetail}
-            onPress={() => navigation.navigate('DashboardLayout')}
-          />
-          <ListRow
-            testID="settings-about-row"
-            icon="information-outline"
-            title={strings.settings.about}
-            subtitle={strings.settings.aboutDetail}
-            onPress={() => navigation.navigate('About')}
-          />
-          <ListRow
-            testID="settings-version-row"
-            icon="tag-outline"
-            title={strings.settings.version}
-            subtitle={APP_VERSION}
-          />
-        </ListGroup>
-      </ScrollColumn>
+      <WideScrollColumn>
+        <ColumnPair
+          first={<KitSection />}
+          second={
+            <>
+              <ThemeSection />
+              <AppSection />
+            </>
+          }
+        />
+      </WideScrollColumn>
     </ScreenFrame>
   );
 }

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {ScreenFrame, ScreenHeader, ScrollColumn} from 'components';
+import {ScreenFrame, ScreenHeader} from 'components';
 import {useAppSelector} from 'hooks';
 import {NoKitState, ReconnectingBanner} from 'screens/shared/connectionStates';
 import {selectHasKit} from 'store/connectionSlice';
+import {WideScrollColumn} from './wideLayout';
 
 type Props = {title: string; noKitMessage: string; children: ReactNode};
 
@@ -12,10 +13,10 @@ export function KitScreen({title, noKitMessage, children}: Props) {
   return (
     <ScreenFrame>
       <ScreenHeader title={title} />
-      <ScrollColumn>
+      <WideScrollColumn>
         <ReconnectingBanner />
         {hasKit ? children : <NoKitState message={noKitMessage} />}
-      </ScrollColumn>
+      </WideScrollColumn>
     </ScreenFrame>
   );
 }

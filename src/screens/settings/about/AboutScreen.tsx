@@ -7,24 +7,53 @@ import {
   ListRow,
   ScreenFrame,
   ScreenHeader,
-  ScrollColumn,
   SectionLabel,
   TitleText,
 } from 'components';
 import {APP_VERSION} from 'config';
 import {useAppTheme} from 'contexts';
 import {strings} from 'strings';
+import {ColumnPair, WideScrollColumn} from '../wideLayout';
 import {LIBRARY_LICENSES} from './libraryLicenses';
 
 const text = strings.about;
 
-export function AboutScreen() {
+function PrivacySection() {
   const {colors} = useAppTheme();
+  return (
+    <>
+      <SectionLabel>{text.privacySection}</SectionLabel>
+      <ListGroup>
+        {text.promises.map(promise => (
+          <ListRow key={promise.icon} {...promise} iconColor={colors.primary} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+function LibrarySection() {
+  return (
+    <>
+      <SectionLabel>{text.librariesSection}</SectionLabel>
+      <ListGroup>
+        {Object.entries(LIBRARY_LICENSES).map(([name, license]) => (
+          <View key={name} accessible style={styles.library}>
+            <BodyText style={styles.libraryName}>{name}</BodyText>
+            <CaptionText>{license}</CaptionText>
+          </View>
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+export function AboutScreen() {
   return (
     <ScreenFrame>
       <ScreenHeader title={text.title} />
       {/* Nothing in the column takes focus, so a keyboard needs the column itself to scroll it. */}
-      <ScrollColumn tabIndex={0}>
+      <WideScrollColumn tabIndex={0}>
         <View style={styles.identity}>
           <LogoImage aria-hidden width={72} height={72} />
           <TitleText style={styles.name}>{strings.appName}</TitleText>
@@ -33,26 +62,8 @@ export function AboutScreen() {
           </BodyText>
           <CaptionText>{text.version(APP_VERSION)}</CaptionText>
         </View>
-        <SectionLabel>{text.privacySection}</SectionLabel>
-        <ListGroup>
-          {text.promises.map(promise => (
-            <ListRow
-              key={promise.icon}
-              {...promise}
-              iconColor={colors.primary}
-            />
-          ))}
-        </ListGroup>
-        <SectionLabel>{text.librariesSection}</SectionLabel>
-        <ListGroup>
-          {Object.entries(LIBRARY_LICENSES).map(([name, license]) => (
-            <View key={name} accessible style={styles.library}>
-              <BodyText style={styles.libraryName}>{name}</BodyText>
-              <CaptionText>{license}</CaptionText>
-            </View>
-          ))}
-        </ListGroup>
-      </ScrollColumn>
+        <ColumnPair first={<PrivacySection />} second={<LibrarySection />} />
+      </WideScrollColumn>
     </ScreenFrame>
   );
 }

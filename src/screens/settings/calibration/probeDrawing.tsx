@@ -1,16 +1,19 @@
+import {useWindowDimensions} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {useAppTheme} from 'contexts';
-import {drawingColors} from '../drawingColors';
+import {partColors} from 'theme';
 
 const WIDTH = 150;
 const HEIGHT = 124;
+/** In a window at least this tall, which is a tablet in portrait, the drawing doubles in size. */
+const TALL_WINDOW_HEIGHT = 1000;
 
 /** The capacitive probe, upright around x = 75. Its limit line is at y = 58. */
 function Probe() {
-  const {board, boardEdge, chip, metal, pin, silkscreen, wires} = drawingColors;
+  const {board, edge, chip, metal, gold, print, probeWires} = partColors;
   return (
     <>
-      {wires.map((color, index) => (
+      {probeWires.map((color, index) => (
         <Path
           key={color}
           d={`M${70 + 5 * index} 24C${70 + 5 * index} ${8 + 4 * index} ${80 + 4 * index} ${10 + 4 * index} ${92 + 9 * index} -14`}
@@ -22,7 +25,7 @@ function Probe() {
       <Path
         d="M65 26H85Q88 26 88 29V94L77 109Q75 111 73 109L62 94V29Q62 26 65 26Z"
         fill={board}
-        stroke={boardEdge}
+        stroke={edge}
       />
       <Rect
         x={66}
@@ -30,7 +33,7 @@ function Probe() {
         width={18}
         height={11}
         rx={2}
-        fill={silkscreen}
+        fill={print}
         stroke={metal}
       />
       <Rect
@@ -40,15 +43,15 @@ function Probe() {
         height={12}
         rx={1}
         fill={chip}
-        stroke={boardEdge}
+        stroke={edge}
         strokeWidth={0.6}
       />
-      <Path d="M79 38h5v2.5h-5ZM79 43h5v2.5h-5ZM79 48h5v2.5h-5Z" fill={pin} />
-      <Path d="M63 58H87" stroke={silkscreen} strokeWidth={2} />
+      <Path d="M79 38h5v2.5h-5ZM79 43h5v2.5h-5ZM79 48h5v2.5h-5Z" fill={gold} />
+      <Path d="M63 58H87" stroke={print} strokeWidth={2} />
       <Path
         d="M67 64V92L75 103L83 92V64M75 64V93"
         fill="none"
-        stroke={boardEdge}
+        stroke={edge}
         strokeWidth={1.6}
         strokeLinecap="round"
         strokeLinejoin="round"
@@ -89,11 +92,7 @@ function WetScene() {
       <Path d={waterPath} fill={accents.blue} opacity={0.25} />
       <Probe />
       <Path d={waterPath} fill={accents.blue} opacity={0.3} />
-      <G
-        fill="none"
-        stroke={drawingColors.silkscreen}
-        strokeWidth={1.3}
-        opacity={0.85}>
+      <G fill="none" stroke={partColors.print} strokeWidth={1.3} opacity={0.85}>
         <Circle cx={53} cy={80} r={2.6} />
         <Circle cx={56} cy={100} r={1.7} />
         <Circle cx={97} cy={74} r={1.8} />
@@ -120,11 +119,12 @@ function WetScene() {
 
 /** The soil probe in dry air, or in a glass of water up to its limit line. */
 export function ProbeDrawing({isWet}: {isWet: boolean}) {
+  const scale = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? 2 : 1;
   return (
     <Svg
       aria-hidden
       width="100%"
-      height={HEIGHT}
+      height={scale * HEIGHT}
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
       {isWet ? <WetScene /> : <DryScene />}
     </Svg>

@@ -63,7 +63,7 @@ function CaptureControl({
     if (raw !== null) {
       onChange(String(raw));
       AccessibilityInfo.announceForAccessibility(
-        strings.calibration.captured(raw),
+        strings.calibration.formatCaptured(raw),
       );
     }
   }

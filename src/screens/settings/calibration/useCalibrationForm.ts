@@ -32,7 +32,7 @@ export function useCalibrationForm() {
   } | null>(null);
   const [attempt, setAttempt] = useState<SaveAttempt | null>(null);
 
-  // Raw values describe one probe, so those taken from a replaced kit are set aside.
+  // Raw values describe one probe, so those taken from a replaced kit are ignored.
   const isKitReplaced = edits !== null && edits.kitIdentity !== kitIdentity;
   const draft = edits && !isKitReplaced ? edits.draft : EMPTY_DRAFT;
   const calibration = parseCalibrationDraft(draft);

@@ -86,8 +86,8 @@ test('copies the rules and the mapping but not the calibration', async () => {
   expect(destination.device.potMapping).toEqual(SERVO_MAPPING);
   expect(destination.device.calibration).toEqual({dryRaw: 3000, wetRaw: 1200});
   expect(listStatuses()).toEqual([
-    'Added · Needs Start',
-    'Added · Needs Start',
+    'Added · Idle',
+    'Added · Idle',
     'Added · Switched off',
     'Changed',
   ]);
@@ -102,7 +102,7 @@ test('a copy that fails half-way reports each item, and a retry adds only the re
 
   await waitForTextContent('copy-status', /1 of 4 changes made/);
   expect(listStatuses()).toEqual([
-    'Added · Needs Start',
+    'Added · Idle',
     'Not confirmed. The kit didn’t answer.',
     'Not sent yet',
     'Not sent yet',
@@ -129,7 +129,7 @@ test('copying to the same kit again writes nothing', async () => {
   expect(listWrites(kits.destination)).toHaveLength(writeCount);
 });
 
-test('a further kit takes four taps and its address, with the source switched off', async () => {
+test('copies to a further kit and starts its rules with the source switched off', async () => {
   const kits = await startKits();
   const furtherKit = await startKit({name: 'Further'});
   await reviewCopy(kits);

@@ -1,21 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {
-  AppButton,
-  EmptyState,
-  ScreenFrame,
-  ScreenHeader,
-  ScrollColumn,
-} from 'components';
+import {AppButton, EmptyState, ScreenFrame, ScreenHeader} from 'components';
 import {isSetupEmpty, type KitSetup} from 'domain/setupCopy';
 import {useAppSelector} from 'hooks';
 import {ReconnectingBanner} from 'screens/shared/connectionStates';
+import {LeaveGuard} from 'screens/shared/leaveGuard';
 import {selectKitAddress} from 'store/connectionSlice';
 import {selectKitIdentity} from 'store/kitIdentity';
 import {readKitSetup} from 'store/setupCopyThunks';
 import {strings} from 'strings';
-import {LeaveGuard} from 'screens/shared/leaveGuard';
 import {useKitRead} from '../useKitRead';
+import {WideScrollColumn} from '../wideLayout';
 import {AddressStep, type VisitedKit} from './addressStep';
 import {DestinationStep} from './destinationStep';
 import {SetupReadState} from './setupReadState';
@@ -29,7 +24,7 @@ function CopySteps({source}: {source: KitSetup}) {
   const [hasDestination, setHasDestination] = useState(false);
   const [visitedKits, setVisitedKits] = useState<VisitedKit[]>([]);
   const [isComplete, setIsComplete] = useState(false);
-  const isUnderway = hasDestination
+  const isInProgress = hasDestination
     ? !isComplete
     : !isOnSource || visitedKits.length > 0;
 
@@ -48,24 +43,24 @@ function CopySteps({source}: {source: KitSetup}) {
     <>
       {hasDestination ? (
         // The key starts a new review for each kit, also for one that takes over the address.
-        <ScrollColumn key={kitIdentity}>
+        <WideScrollColumn key={kitIdentity}>
           <ReconnectingBanner />
           <DestinationStep
             source={source}
             onNextKit={askForNextKit}
             onCompletionChange={setIsComplete}
           />
-        </ScrollColumn>
+        </WideScrollColumn>
       ) : (
-        <ScrollColumn>
+        <WideScrollColumn>
           <AddressStep
             source={source}
             visitedKits={visitedKits}
             onConnected={() => setHasDestination(true)}
           />
-        </ScrollColumn>
+        </WideScrollColumn>
       )}
-      <LeaveGuard isActive={isUnderway} {...strings.copySetup.leave} />
+      <LeaveGuard isActive={isInProgress} {...strings.copySetup.leave} />
     </>
   );
 }
@@ -96,14 +91,14 @@ export function CopySetupScreen() {
       {result?.ok && !isSetupEmpty(result.value) ? (
         <CopySteps source={result.value} />
       ) : (
-        <ScrollColumn>
+        <WideScrollColumn>
           <ReconnectingBanner />
           {result?.ok ? (
             <EmptySetupState />
           ) : (
             <SetupReadState failure={result?.failure} onRetry={retryRead} />
           )}
-        </ScrollColumn>
+        </WideScrollColumn>
       )}
     </ScreenFrame>
   );

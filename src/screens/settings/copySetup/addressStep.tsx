@@ -1,9 +1,9 @@
-import {StyleSheet} from 'react-native';
-import {CaptionText, Card, ListGroup, ListRow, SectionLabel} from 'components';
+import {Card, ListGroup, ListRow, SectionLabel} from 'components';
 import {useAppTheme} from 'contexts';
 import type {KitSetup} from 'domain/setupCopy';
 import {AddressForm} from 'screens/shared/addressForm/addressForm';
 import {strings} from 'strings';
+import {ColumnPair} from '../wideLayout';
 import {createSkippedStatus} from './itemStatus';
 import {KitPair} from './kitPair';
 import {SetupList} from './setupList';
@@ -50,23 +50,21 @@ export function AddressStep({source, visitedKits, onConnected}: Props) {
       : createSkippedStatus(skipReasons.sourceUnreadable),
   ];
   return (
-    <>
-      <Card>
-        <KitPair source={source} />
-        <AddressForm
-          initialText={getSubnetPrefix(source.address)}
-          initialHint={strings.copySetup.nextAddressHint}
-          onConnected={onConnected}
-        />
-      </Card>
-      {visitedKits.length > 0 && <VisitedKitList kits={visitedKits} />}
-      <SectionLabel>{strings.copySetup.contents}</SectionLabel>
-      <SetupList setup={source} statuses={statuses} />
-      <CaptionText style={styles.note}>
-        {strings.copySetup.calibrationNote}
-      </CaptionText>
-    </>
+    <ColumnPair
+      first={
+        <>
+          <Card>
+            <KitPair source={source} />
+            <AddressForm
+              initialText={getSubnetPrefix(source.address)}
+              initialHint={strings.copySetup.nextAddressHint}
+              onConnected={onConnected}
+            />
+          </Card>
+          {visitedKits.length > 0 && <VisitedKitList kits={visitedKits} />}
+        </>
+      }
+      second={<SetupList setup={source} statuses={statuses} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({note: {marginHorizontal: 6}});

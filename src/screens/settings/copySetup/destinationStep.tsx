@@ -15,6 +15,7 @@ import {readKitSetup, startRules} from 'store/setupCopyThunks';
 import {strings} from 'strings';
 import {layout} from 'theme';
 import {useKitRead} from '../useKitRead';
+import {ColumnPair} from '../wideLayout';
 import type {VisitedKit} from './addressStep';
 import {listItemStatuses} from './itemStatus';
 import {KitPair} from './kitPair';
@@ -54,13 +55,13 @@ function StartCopiesButton({source}: {source: KitSetup}) {
         testID="start-copies-button"
         variant="secondary"
         icon="play"
-        title={strings.copySetup.startCopies(copies.length)}
+        title={strings.copySetup.formatStartTitle(copies.length)}
         disabled={!isReachable}
         isBusy={isStarting}
         onPress={startCopies}
       />
       <CaptionText style={styles.startDetail}>
-        {strings.copySetup.startCopiesDetail(source.device.name)}
+        {strings.copySetup.formatStartDetail(source.device.name)}
       </CaptionText>
     </View>
   );
@@ -102,54 +103,58 @@ function CopyReview({
   }, [isComplete, onCompletionChange]);
 
   return (
-    <>
-      <Card>
-        <KitPair source={source} destination={destination} />
-        <RunNotice run={run} />
-        {isComplete ? (
-          <>
-            <StartCopiesButton source={source} />
-            <View style={styles.buttons}>
+    <ColumnPair
+      first={
+        <Card>
+          <KitPair source={source} destination={destination} />
+          <RunNotice run={run} />
+          {isComplete ? (
+            <>
+              <StartCopiesButton source={source} />
+              <View style={styles.buttons}>
+                <AppButton
+                  testID="copy-done-button"
+                  variant="secondary"
+                  title={strings.copySetup.done}
+                  onPress={() => navigation.goBack()}
+                  style={styles.button}
+                />
+                <AppButton
+                  testID="next-kit-button"
+                  title={strings.copySetup.nextKit}
+                  onPress={() => onNextKit(visitedKit)}
+                  style={styles.button}
+                />
+              </View>
+            </>
+          ) : (
+            <View>
               <AppButton
-                testID="copy-done-button"
-                variant="secondary"
-                title={strings.copySetup.done}
-                onPress={() => navigation.goBack()}
-                style={styles.button}
+                testID="copy-apply-button"
+                title={
+                  hasEnded
+                    ? strings.copySetup.copyRest
+                    : strings.copySetup.formatApplyTitle(countChanges(run.plan))
+                }
+                disabled={!isReachable}
+                isBusy={isCopying}
+                onPress={applyChanges}
               />
-              <AppButton
-                testID="next-kit-button"
-                title={strings.copySetup.nextKit}
-                onPress={() => onNextKit(visitedKit)}
-                style={styles.button}
+              <AnotherKitButton
+                disabled={isCopying}
+                onPress={() => onNextKit(hasEnded ? visitedKit : undefined)}
               />
             </View>
-          </>
-        ) : (
-          <View>
-            <AppButton
-              testID="copy-apply-button"
-              title={
-                hasEnded
-                  ? strings.copySetup.copyRest
-                  : strings.copySetup.copy(countChanges(run.plan))
-              }
-              disabled={!isReachable}
-              isBusy={isCopying}
-              onPress={applyChanges}
-            />
-            <AnotherKitButton
-              disabled={isCopying}
-              onPress={() => onNextKit(hasEnded ? visitedKit : undefined)}
-            />
-          </View>
-        )}
-      </Card>
-      <SetupList
-        setup={source}
-        statuses={listItemStatuses(run, source, kitEntries)}
-      />
-    </>
+          )}
+        </Card>
+      }
+      second={
+        <SetupList
+          setup={source}
+          statuses={listItemStatuses(run, source, kitEntries)}
+        />
+      }
+    />
   );
 }
 

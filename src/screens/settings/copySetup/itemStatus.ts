@@ -8,7 +8,7 @@ import {strings} from 'strings';
 import type {ItemStatus} from './setupList';
 import type {CopyRun} from './useSetupCopy';
 
-const {runStates, skipReasons, statuses} = strings.copySetup;
+const {skipReasons, statuses} = strings.copySetup;
 
 export function createSkippedStatus(text: string): ItemStatus {
   return {icon: 'minus-circle-outline', tone: 'warning', text};
@@ -20,12 +20,10 @@ function createPresentStatus(text: string, copy?: Rule | null): ItemStatus {
   if (!copy) {
     return status;
   }
-  const enabledText =
-    copy.state === 'running' ? runStates.running : runStates.needsStart;
-  return {
-    ...status,
-    text: `${text} · ${copy.enabled ? enabledText : runStates.disabled}`,
-  };
+  const stateText = copy.enabled
+    ? strings.rules.states[copy.state]
+    : statuses.disabled;
+  return {...status, text: `${text} · ${stateText}`};
 }
 
 function getSkipStatus(
@@ -37,14 +35,14 @@ function getSkipStatus(
       return createPresentStatus(skipReasons.alreadyPresent, copy);
     case 'missingSensor':
       return createSkippedStatus(
-        statuses.missingSensor(strings.cardNames[action.sensor]),
+        statuses.formatMissingSensor(strings.cardNames[action.sensor]),
       );
     default:
       return createSkippedStatus(skipReasons[action.reason]);
   }
 }
 
-/** Returns the status of each item of the run. `kitEntries` is the destination's present rule list. */
+/** Returns the status of each item of the run. `kitEntries` is the destination's current rule list. */
 export function listItemStatuses(
   {phase, plan, results}: CopyRun,
   source: KitSetup,
@@ -64,7 +62,9 @@ export function listItemStatuses(
       );
     }
     if (result) {
-      const text = statuses.failed(strings.describeFailure(result.failure));
+      const text = statuses.formatFailure(
+        strings.describeFailure(result.failure),
+      );
       return {icon: 'alert-circle', tone: 'danger', text};
     }
     if (phase === 'copying' || phase === 'ended') {
@@ -77,8 +77,8 @@ export function listItemStatuses(
       : {
           icon: 'swap-horizontal-circle-outline',
           tone: 'primary',
-          text: statuses.toChange(
-            strings.potMapping.describe(action.previousMapping),
+          text: statuses.formatPlannedChange(
+            strings.potMapping.formatMapping(action.previousMapping),
           ),
         };
   });

@@ -3,9 +3,9 @@ import {BodyText, CaptionText, Icon} from 'components';
 import {useAppTheme} from 'contexts';
 import type {KitSetup} from 'domain/setupCopy';
 import {strings} from 'strings';
-import {BoardDrawing} from '../boardDrawing';
+import {BoardTile} from '../boardTile';
 
-const DRAWING_SIZE = 64;
+const TILE_SIZE = 64;
 
 function KitSummary({label, setup}: {label: string; setup?: KitSetup}) {
   const {colors} = useAppTheme();
@@ -13,7 +13,7 @@ function KitSummary({label, setup}: {label: string; setup?: KitSetup}) {
   return (
     <View accessible style={styles.kit}>
       {setup ? (
-        <BoardDrawing isOn size={DRAWING_SIZE} />
+        <BoardTile size={TILE_SIZE} />
       ) : (
         <View style={[styles.placeholder, {borderColor: colors.outline}]}>
           <Icon name="plus" size={26} />
@@ -55,15 +55,15 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', paddingVertical: 4},
   kit: {flex: 1, alignItems: 'center'},
   placeholder: {
-    width: DRAWING_SIZE,
-    height: DRAWING_SIZE,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderRadius: DRAWING_SIZE / 4,
+    borderRadius: TILE_SIZE / 4,
   },
-  arrow: {height: DRAWING_SIZE, justifyContent: 'center'},
+  arrow: {height: TILE_SIZE, justifyContent: 'center'},
   label: {marginTop: 6},
   name: {maxWidth: '100%', fontWeight: '700', textAlign: 'center'},
   address: {maxWidth: '100%'},

@@ -21,7 +21,9 @@ function describeRun(run: CopyRun): {
   if (run.checkFailure) {
     return {
       tone: 'danger',
-      text: notices.checkFailed(strings.describeFailure(run.checkFailure)),
+      text: notices.formatCheckFailure(
+        strings.describeFailure(run.checkFailure),
+      ),
     };
   }
   if (isRunComplete(run)) {
@@ -30,7 +32,7 @@ function describeRun(run: CopyRun): {
     ).length;
     return {
       tone: skippedCount > 0 ? 'warning' : 'success',
-      text: notices.complete(changeCount, skippedCount),
+      text: notices.formatResult(changeCount, skippedCount),
     };
   }
   switch (run.phase) {
@@ -41,17 +43,20 @@ function describeRun(run: CopyRun): {
     case 'copying':
       return {
         tone: 'info',
-        text: notices.progress(countAppliedChanges(run), changeCount),
+        text: notices.formatProgress(countAppliedChanges(run), changeCount),
       };
     case 'ended':
       return {
         tone: 'danger',
-        text: notices.partial(countAppliedChanges(run), changeCount),
+        text: notices.formatPartialResult(
+          countAppliedChanges(run),
+          changeCount,
+        ),
       };
   }
 }
 
-/** Shows and announces how far the copy has got. */
+/** Shows and announces the progress or the result of the copy. */
 export function RunNotice({run}: {run: CopyRun}) {
   const {tone, text} = describeRun(run);
   useEffect(() => {

@@ -2,29 +2,22 @@ import {StyleSheet, View} from 'react-native';
 import {
   BodyText,
   CaptionText,
+  CardTitle,
   Icon,
   ListGroup,
   type TextTone,
 } from 'components';
 import {useAppTheme} from 'contexts';
-import type {CardDefinition, IconName} from 'domain/cards';
-import {OUTPUTS} from 'domain/outputs';
-import type {Rule} from 'domain/rules';
+import type {CardId} from 'domain/cardPrefs';
+import type {IconName} from 'domain/cards';
 import {formatRuleSummary} from 'domain/ruleSentence';
-import {SENSORS} from 'domain/sensors';
 import type {KitSetup} from 'domain/setupCopy';
+import {PartIcon} from 'screens/rules/partIcon';
 import {strings} from 'strings';
 
 export type ItemStatus = {icon: IconName; tone: TextTone; text: string};
 
-type SetupItem = {title: string; detail?: string; part?: CardDefinition};
-
-/** Returns the first sensor of a rule, or the first output of one that has only a timer. */
-function findLeadingPart({conditions: [condition], actions: [action]}: Rule) {
-  return condition
-    ? SENSORS[condition.sensor]
-    : action && OUTPUTS[action.target];
-}
+type SetupItem = {title: string; detail?: string; partId?: CardId};
 
 /** Lists the items in the order of a `CopyPlan`. */
 function listSetupItems({entries, mapping}: KitSetup): SetupItem[] {
@@ -33,27 +26,27 @@ function listSetupItems({entries, mapping}: KitSetup): SetupItem[] {
       title: name || strings.rules.unnamed,
       ...(rule && {
         detail: formatRuleSummary(rule),
-        part: findLeadingPart(rule),
+        partId: rule.conditions[0]?.sensor ?? rule.actions[0]?.target,
       }),
     })),
     {
       title: strings.potMapping.title,
-      ...(mapping && {detail: strings.potMapping.describe(mapping)}),
-      part: SENSORS.pot,
+      ...(mapping && {detail: strings.potMapping.formatMapping(mapping)}),
+      partId: 'pot',
     },
   ];
 }
 
 function SetupRow({item, status}: {item: SetupItem; status?: ItemStatus}) {
-  const {accents, colors} = useAppTheme();
-  const {title, detail, part} = item;
+  const {colors} = useAppTheme();
+  const {title, detail, partId} = item;
   return (
     <View testID="setup-item" accessible style={styles.row}>
-      <Icon
-        name={part?.icon ?? 'help-circle-outline'}
-        size={24}
-        color={part ? accents[part.accent] : colors.outline}
-      />
+      {partId ? (
+        <PartIcon id={partId} size={24} />
+      ) : (
+        <Icon name="help-circle-outline" size={24} />
+      )}
       <View style={styles.texts}>
         <BodyText style={styles.title}>{title}</BodyText>
         {detail && <CaptionText>{detail}</CaptionText>}
@@ -79,6 +72,10 @@ type Props = {setup: KitSetup; statuses: (ItemStatus | undefined)[]};
 export function SetupList({setup, statuses}: Props) {
   return (
     <ListGroup>
+      <View style={styles.heading}>
+        <CardTitle role="heading">{strings.copySetup.contents}</CardTitle>
+        <CaptionText>{strings.copySetup.calibrationNote}</CaptionText>
+      </View>
       {listSetupItems(setup).map((item, index) => (
         <SetupRow key={index} item={item} status={statuses[index]} />
       ))}
@@ -87,6 +84,7 @@ export function SetupList({setup, statuses}: Props) {
 }
 
 const styles = StyleSheet.create({
+  heading: {gap: 2, paddingVertical: 12, paddingHorizontal: 16},
   row: {
     flexDirection: 'row',
     gap: 14,

@@ -11,7 +11,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** Stands in for a set-up that is being read or could not be read. */
+/** The loading state or the error state of a set-up read. */
 export function SetupReadState({failure, onRetry, children}: Props) {
   if (!failure) {
     return (
@@ -26,7 +26,9 @@ export function SetupReadState({failure, onRetry, children}: Props) {
       testID="setup-read-error"
       icon="alert-circle-outline"
       title={strings.copySetup.readFailedTitle}
-      message={strings.copySetup.readFailed(strings.describeFailure(failure))}>
+      message={strings.copySetup.formatReadFailure(
+        strings.describeFailure(failure),
+      )}>
       <AppButton
         testID="setup-retry-button"
         title={strings.common.retry}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {AppButton, Card, ListGroup, ListRow, TitleText} from 'components';
+import type {DeviceInfo} from 'domain/kitReplies';
 import {useAppDispatch, useAppSelector} from 'hooks';
 import {ConnectionStatus} from 'screens/shared/connectionStates';
 import {useDisconnect} from 'screens/shared/useDisconnect';
@@ -13,8 +14,9 @@ import {
 import {sendCommand} from 'store/outputThunks';
 import {toastRequested} from 'store/toastSlice';
 import {strings} from 'strings';
-import {BoardDrawing} from '../boardDrawing';
+import {BoardTile} from '../boardTile';
 import {KitScreen} from '../kitScreen';
+import {ColumnPair} from '../wideLayout';
 import {SensorList} from './sensorList';
 
 const IDENTIFY_BEEP_DURATION_MS = 600;
@@ -26,14 +28,14 @@ function IdentityCard({name}: {name: string}) {
   async function identifyKit() {
     const payload = {durationMs: IDENTIFY_BEEP_DURATION_MS};
     if (await dispatch(sendCommand({target: 'buzzer', payload}))) {
-      const text = strings.device.identified(name);
+      const text = strings.device.formatIdentified(name);
       dispatch(toastRequested({text, tone: 'info'}));
     }
   }
 
   return (
     <Card style={styles.identity}>
-      <BoardDrawing isOn={isReachable} size={96} />
+      <BoardTile size={96} />
       <View style={styles.identityTexts}>
         <TitleText testID="device-name" numberOfLines={3} style={styles.name}>
           {name}
@@ -71,60 +73,74 @@ function ResponseTimeRow() {
   );
 }
 
+function DeviceInfoRows({device}: {device: DeviceInfo}) {
+  const navigation = useNavigation();
+  const address = useAppSelector(selectKitAddress);
+  return (
+    <ListGroup>
+      <ListRow
+        testID="device-model-row"
+        icon="chip"
+        title={strings.device.model}
+        subtitle={device.model || strings.device.notReported}
+      />
+      <ListRow
+        testID="device-firmware-row"
+        icon="update"
+        title={strings.settings.firmware}
+        subtitle={device.firmware || strings.device.notReported}
+        onPress={() => navigation.navigate('Firmware')}
+      />
+      <ListRow
+        testID="device-address-row"
+        icon="ip-network-outline"
+        title={strings.device.address}
+        subtitle={address ?? undefined}
+      />
+      <ResponseTimeRow />
+    </ListGroup>
+  );
+}
+
 function DeviceDetails() {
   const navigation = useNavigation();
   const disconnect = useDisconnect();
   const device = useAppSelector(selectDevice);
-  const address = useAppSelector(selectKitAddress);
-  if (!device || !address) {
-    return null;
-  }
   return (
-    <>
-      <IdentityCard name={device.name} />
-      <ListGroup>
-        <ListRow
-          testID="device-copy-setup-row"
-          icon="content-copy"
-          title={strings.copySetup.rowTitle}
-          subtitle={strings.copySetup.rowDetail}
-          onPress={() => navigation.navigate('CopySetup')}
-        />
-      </ListGroup>
-      <ListGroup>
-        <ListRow
-          testID="device-model-row"
-          icon="chip"
-          title={strings.device.model}
-          subtitle={device.model || strings.device.notReported}
-        />
-        <ListRow
-          testID="device-firmware-row"
-          icon="update"
-          title={strings.settings.firmware}
-          subtitle={device.firmware || strings.device.notReported}
-          onPress={() => navigation.navigate('Firmware')}
-        />
-        <ListRow
-          testID="device-address-row"
-          icon="ip-network-outline"
-          title={strings.device.address}
-          subtitle={address}
-        />
-        <ResponseTimeRow />
-      </ListGroup>
-      <SensorList kitSensors={device.sensors} />
-      <ListGroup>
-        <ListRow
-          testID="device-disconnect-row"
-          icon="lan-disconnect"
-          title={strings.connection.disconnect}
-          trailing={null}
-          isDestructive
-          onPress={disconnect}
-        />
-      </ListGroup>
-    </>
+    device && (
+      <ColumnPair
+        first={
+          <>
+            <IdentityCard name={device.name} />
+            <ListGroup>
+              <ListRow
+                testID="device-copy-setup-row"
+                icon="content-copy"
+                title={strings.copySetup.rowTitle}
+                subtitle={strings.copySetup.rowDetail}
+                onPress={() => navigation.navigate('CopySetup')}
+              />
+            </ListGroup>
+            <DeviceInfoRows device={device} />
+          </>
+        }
+        second={
+          <>
+            <SensorList kitSensors={device.sensors} />
+            <ListGroup>
+              <ListRow
+                testID="device-disconnect-row"
+                icon="lan-disconnect"
+                title={strings.connection.disconnect}
+                trailing={null}
+                isDestructive
+                onPress={disconnect}
+              />
+            </ListGroup>
+          </>
+        }
+      />
+    )
   );
 }
 

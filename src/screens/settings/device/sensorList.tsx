@@ -1,20 +1,21 @@
 import {StyleSheet, View} from 'react-native';
-import {BodyText, CaptionText, Card, Icon, SectionLabel} from 'components';
-import {useAppTheme} from 'contexts';
-import {SENSOR_KEYS, SENSORS, type SensorKey} from 'domain/sensors';
+import {BodyText, CaptionText, Card, CardTitle} from 'components';
+import {SENSOR_KEYS, type SensorKey} from 'domain/sensors';
+import {PartIcon} from 'screens/rules/partIcon';
 import {strings} from 'strings';
 
 /** Every sensor that the app knows, with those that the kit lacks marked. */
 export function SensorList({kitSensors}: {kitSensors: SensorKey[]}) {
-  const {accents, colors} = useAppTheme();
   return (
-    <>
-      <SectionLabel>
-        {strings.device.sensors(kitSensors.length, SENSOR_KEYS.length)}
-      </SectionLabel>
-      <Card style={styles.grid}>
+    <Card style={styles.card}>
+      <CardTitle role="heading">
+        {strings.device.formatSensorCount(
+          kitSensors.length,
+          SENSOR_KEYS.length,
+        )}
+      </CardTitle>
+      <View style={styles.grid}>
         {SENSOR_KEYS.map(key => {
-          const {icon, accent} = SENSORS[key];
           const isOnKit = kitSensors.includes(key);
           return (
             <View
@@ -22,10 +23,7 @@ export function SensorList({kitSensors}: {kitSensors: SensorKey[]}) {
               testID={`device-sensor-${key}`}
               accessible
               style={styles.sensor}>
-              <Icon
-                name={icon}
-                color={isOnKit ? accents[accent] : colors.outline}
-              />
+              <PartIcon id={key} isMuted={!isOnKit} />
               <View style={styles.texts}>
                 <BodyText
                   tone={isOnKit ? 'text' : 'mutedText'}
@@ -39,19 +37,14 @@ export function SensorList({kitSensors}: {kitSensors: SensorKey[]}) {
             </View>
           );
         })}
-      </Card>
-    </>
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 0,
-    paddingVertical: 8,
-    paddingHorizontal: 16,
-  },
+  card: {gap: 6, paddingBottom: 8, paddingHorizontal: 16},
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
   sensor: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,16 +7,17 @@ import {
   Card,
   ScreenFrame,
   ScreenHeader,
-  ScrollColumn,
   SectionLabel,
 } from 'components';
 import {compareFirmwareVersions} from 'domain/firmwareVersion';
 import {isHttpsUrl} from 'domain/httpsUrl';
+import type {FirmwareCheck} from 'domain/preferences';
 import {useAppSelector} from 'hooks';
 import {selectDevice} from 'store/connectionSlice';
 import {selectFirmwareCheck} from 'store/preferencesSlice';
 import {strings} from 'strings';
 import {layout} from 'theme';
+import {ColumnPair, WideScrollColumn} from '../wideLayout';
 import {StatusCard} from './statusCard';
 import {useFirmwareCheck} from './useFirmwareCheck';
 import {VersionCard} from './versionCard';
@@ -39,6 +40,57 @@ function ReleasePageLink({url, isPrimary}: {url: string; isPrimary: boolean}) {
   );
 }
 
+type ReleaseDetailsProps = {
+  check: FirmwareCheck | null;
+  hasFeed: boolean;
+  /** False if `check` is cached from an earlier request. */
+  isCurrent: boolean;
+};
+
+function ReleaseDetails({check, hasFeed, isCurrent}: ReleaseDetailsProps) {
+  const device = useAppSelector(selectDevice);
+  return (
+    <>
+      <View style={styles.versions}>
+        <VersionCard
+          testID="firmware-installed"
+          title={text.installed}
+          icon="chip"
+          accent="green"
+          version={device?.firmware}
+          detail={
+            device
+              ? `${device.name}\n${device.model}`
+              : strings.connection.phases.disconnected
+          }
+        />
+        {hasFeed && (
+          <VersionCard
+            testID="firmware-latest"
+            title={check && !isCurrent ? text.latestKnown : text.latest}
+            icon="cloud-outline"
+            accent="blue"
+            version={check?.latestVersion}
+            detail={check ? text.lastChecked(check.checkedAt) : text.notChecked}
+          />
+        )}
+      </View>
+      {check && (
+        <>
+          <SectionLabel>{text.notes}</SectionLabel>
+          <Card>
+            <BodyText
+              testID="firmware-notes"
+              tone={check.notes ? 'text' : 'mutedText'}>
+              {check.notes || text.noNotes}
+            </BodyText>
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
 export function FirmwareScreen() {
   const navigation = useNavigation();
   const device = useAppSelector(selectDevice);
@@ -54,68 +106,41 @@ export function FirmwareScreen() {
   return (
     <ScreenFrame>
       <ScreenHeader title={text.title} />
-      <ScrollColumn>
-        <StatusCard status={isCurrent ? comparison : checkState}>
-          {check && comparison === 'updateAvailable' && (
-            <ReleasePageLink url={check.url} isPrimary={isCurrent} />
-          )}
-          {!device && (
-            <AppButton
-              testID="open-connect-button"
-              title={strings.connection.connectToKit}
-              onPress={() => navigation.navigate('Connect')}
+      <WideScrollColumn>
+        <ColumnPair
+          first={
+            <StatusCard status={isCurrent ? comparison : checkState}>
+              {check && comparison === 'updateAvailable' && (
+                <ReleasePageLink url={check.url} isPrimary={isCurrent} />
+              )}
+              {!device && (
+                <AppButton
+                  testID="open-connect-button"
+                  title={strings.connection.connectToKit}
+                  onPress={() => navigation.navigate('Connect')}
+                />
+              )}
+              {hasFeed && (
+                <AppButton
+                  testID="firmware-check-button"
+                  variant="secondary"
+                  icon="refresh"
+                  title={text.checkAgain}
+                  disabled={checkState === 'checking'}
+                  onPress={checkAgain}
+                />
+              )}
+            </StatusCard>
+          }
+          second={
+            <ReleaseDetails
+              check={check}
+              hasFeed={hasFeed}
+              isCurrent={isCurrent}
             />
-          )}
-          {hasFeed && (
-            <AppButton
-              testID="firmware-check-button"
-              variant="secondary"
-              icon="refresh"
-              title={text.checkAgain}
-              disabled={checkState === 'checking'}
-              onPress={checkAgain}
-            />
-          )}
-        </StatusCard>
-        <View style={styles.versions}>
-          <VersionCard
-            testID="firmware-installed"
-            title={text.installed}
-            icon="chip"
-            accent="green"
-            version={device?.firmware}
-            detail={
-              device
-                ? `${device.name}\n${device.model}`
-                : strings.connection.phases.disconnected
-            }
-          />
-          {hasFeed && (
-            <VersionCard
-              testID="firmware-latest"
-              title={check && !isCurrent ? text.latestKnown : text.latest}
-              icon="cloud-outline"
-              accent="blue"
-              version={check?.latestVersion}
-              detail={
-                check ? text.lastChecked(check.checkedAt) : text.notChecked
-              }
-            />
-          )}
-        </View>
-        {check && (
-          <>
-            <SectionLabel>{text.notes}</SectionLabel>
-            <Card>
-              <BodyText
-                testID="firmware-notes"
-                tone={check.notes ? 'text' : 'mutedText'}>
-                {check.notes || text.noNotes}
-              </BodyText>
-            </Card>
-          </>
-        )}
-      </ScrollColumn>
+          }
+        />
+      </WideScrollColumn>
     </ScreenFrame>
   );
 }

@@ -25,6 +25,7 @@ import {changePotMapping, refreshPotMapping} from 'store/potMappingThunks';
 import {strings} from 'strings';
 import {KitScreen} from '../kitScreen';
 import {useKitRead} from '../useKitRead';
+import {ColumnPair} from '../wideLayout';
 import {KnobCard} from './knobCard';
 
 const TARGET_MARKS: Record<PotTarget, {icon: IconName; accent?: AccentName}> = {
@@ -39,7 +40,7 @@ const TARGET_MARKS: Record<PotTarget, {icon: IconName; accent?: AccentName}> = {
 function formatSwitchDetail(mapping: PotMapping | null): string {
   const output = getMappedOutput(mapping);
   if (output) {
-    return strings.potMapping.locks(strings.cardNames[output]);
+    return strings.potMapping.formatLock(strings.cardNames[output]);
   }
   return mapping && mapping.target !== 'none'
     ? strings.potMapping.paused
@@ -117,7 +118,7 @@ function MappingEditor() {
           tone="danger"
           icon="alert-circle-outline"
           action={{title: strings.common.retry, onPress: retryRead}}>
-          {strings.potMapping.readFailed(
+          {strings.potMapping.formatReadFailure(
             strings.describeFailure(result.failure),
           )}
         </Banner>
@@ -134,8 +135,10 @@ export function PotMappingScreen() {
     <KitScreen
       title={strings.potMapping.title}
       noKitMessage={strings.potMapping.noKit}>
-      <KnobCard />
-      <MappingEditor key={kitIdentity} />
+      <ColumnPair
+        first={<KnobCard />}
+        second={<MappingEditor key={kitIdentity} />}
+      />
     </KitScreen>
   );
 }

@@ -37,7 +37,7 @@ function formatEffect(mapping: PotMapping, potPercent: number): string {
     return strings.potMapping.controlsNothing;
   }
   const {target} = mapping;
-  return strings.potMapping.describeLevel(
+  return strings.potMapping.formatLevel(
     target,
     computeTargetLevel(target, potPercent),
   );

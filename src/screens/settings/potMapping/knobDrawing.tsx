@@ -1,9 +1,12 @@
 import Svg, {Circle, G, Line, Path} from 'react-native-svg';
 import {useAppTheme} from 'contexts';
+import {useTwoColumns} from 'screens/guides/useTwoColumns';
+import {partColors} from 'theme';
 import {clamp} from 'tools';
-import {drawingColors} from '../drawingColors';
 
-const SIZE = 148;
+const WIDTH = 148;
+const HEIGHT = 128;
+const TWO_COLUMN_SCALE = 1.4;
 const TRACK_RADIUS = 66;
 const SWEEP_DEGREES = 270;
 const TICK_PERCENTS = [0, 10, 20, 30, 40, 50, 60, 70, 80, 90, 100];
@@ -37,13 +40,14 @@ export function KnobDrawing({
   color: string;
 }) {
   const {colors} = useAppTheme();
+  const scale = useTwoColumns().hasTwoColumns ? TWO_COLUMN_SCALE : 1;
   const position = clamp(percent ?? 0, 0, 100);
   return (
     <Svg
       aria-hidden
-      width={SIZE}
-      height={SIZE - 20}
-      viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE - 20}`}>
+      width={scale * WIDTH}
+      height={scale * HEIGHT}
+      viewBox={`${-WIDTH / 2} ${-WIDTH / 2} ${WIDTH} ${HEIGHT}`}>
       <G fill="none" strokeLinecap="round">
         <Path d={TRACK_PATH} stroke={colors.border} strokeWidth={8} />
         {position > 0 && (
@@ -51,28 +55,24 @@ export function KnobDrawing({
         )}
         <Path d={TICKS_PATH} stroke={colors.outline} strokeWidth={1.5} />
       </G>
-      <Circle cy={3} r={45} fill={drawingColors.chip} opacity={0.16} />
+      <Circle cy={3} r={45} fill={partColors.chip} opacity={0.16} />
       <G transform={`rotate(${((position - 50) / 100) * SWEEP_DEGREES})`}>
-        <Circle
-          r={44}
-          fill={drawingColors.board}
-          stroke={drawingColors.boardEdge}
-        />
+        <Circle r={44} fill={partColors.board} stroke={partColors.edge} />
         <Circle
           r={40}
           fill="none"
-          stroke={drawingColors.boardEdge}
+          stroke={partColors.edge}
           strokeWidth={5}
           strokeDasharray={[GRIP_DASH_LENGTH, GRIP_DASH_LENGTH]}
         />
-        <Circle r={33} fill={drawingColors.metalShade} />
-        <Circle r={30.5} fill={drawingColors.metal} />
-        <Circle r={20} fill={drawingColors.silkscreen} opacity={0.3} />
+        <Circle r={33} fill={partColors.metalShade} />
+        <Circle r={30.5} fill={partColors.metal} />
+        <Circle r={20} fill={partColors.print} opacity={0.3} />
         {percent !== null && (
           <Line
             y1={-9}
             y2={-25}
-            stroke={drawingColors.board}
+            stroke={partColors.board}
             strokeWidth={5.5}
             strokeLinecap="round"
           />
