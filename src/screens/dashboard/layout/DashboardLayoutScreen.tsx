@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
+import {shallowEqual} from 'react-redux';
 import {
   AppButton,
   CaptionText,
@@ -12,8 +13,9 @@ import {
   useColumnStyle,
 } from 'components';
 import {isDefaultLayout} from 'domain/cardLayout';
-import {DEFAULT_CARD_PREFS, type CardPref} from 'domain/cardPrefs';
+import {DEFAULT_CARD_PREFS, type CardId} from 'domain/cardPrefs';
 import {useAppDispatch, useAppSelector} from 'hooks';
+import {changeCardOrder} from 'store/cardLayoutThunks';
 import {cardPrefsChanged, selectCardPrefs} from 'store/preferencesSlice';
 import {strings} from 'strings';
 import {layout} from 'theme';
@@ -21,15 +23,26 @@ import {HANDLE_WIDTH, LayoutRow} from './layoutRow';
 
 const text = strings.cardLayout;
 
-/** Less than a scroll view's own slop, so that a drag on a handle wins over scrolling. */
+/** Less than a scroll view's touch slop, so that a drag on a handle activates before scrolling. */
 const DRAG_ACTIVATION_DISTANCE = 4;
 
-function renderRow({item, isActive, drag}: RenderItemParams<CardPref>) {
-  return <LayoutRow pref={item} isDragged={isActive} onDragStart={drag} />;
+function renderRow({item, isActive, drag}: RenderItemParams<CardId>) {
+  return <LayoutRow id={item} isDragged={isActive} onDragStart={drag} />;
 }
 
-function ResetButton({disabled}: {disabled: boolean}) {
+function VisibleCount() {
+  const prefs = useAppSelector(selectCardPrefs);
+  const visibleCount = prefs.filter(({visible}) => visible).length;
+  return (
+    <CaptionText>{text.shownCount(visibleCount, prefs.length)}</CaptionText>
+  );
+}
+
+function ResetButton() {
   const dispatch = useAppDispatch();
+  const isDefault = useAppSelector(state =>
+    isDefaultLayout(selectCardPrefs(state)),
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -37,7 +50,7 @@ function ResetButton({disabled}: {disabled: boolean}) {
         testID="layout-reset-button"
         variant="plain"
         title={text.reset}
-        disabled={disabled}
+        disabled={isDefault}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
@@ -59,9 +72,12 @@ function ResetButton({disabled}: {disabled: boolean}) {
 
 export function DashboardLayoutScreen() {
   const dispatch = useAppDispatch();
-  const prefs = useAppSelector(selectCardPrefs);
+  // The list gets only ids, so that hiding a card renders one row.
+  const cardIds = useAppSelector(
+    state => selectCardPrefs(state).map(({id}) => id),
+    shallowEqual,
+  );
   const columnStyle = useColumnStyle();
-  const visibleCount = prefs.filter(({visible}) => visible).length;
   // The list's pan gesture would otherwise take every touch, and the list could not scroll.
   const handleColumn = {
     right: 0,
@@ -72,19 +88,15 @@ export function DashboardLayoutScreen() {
     <ScreenFrame>
       <ScreenHeader
         title={strings.dashboard.editLayout}
-        subtitle={
-          <CaptionText>
-            {text.shownCount(visibleCount, prefs.length)}
-          </CaptionText>
-        }
-        trailing={<ResetButton disabled={isDefaultLayout(prefs)} />}
+        subtitle={<VisibleCount />}
+        trailing={<ResetButton />}
       />
       <DraggableFlatList
         testID="layout-list"
-        data={prefs}
-        keyExtractor={({id}) => id}
+        data={cardIds}
+        keyExtractor={id => id}
         renderItem={renderRow}
-        initialNumToRender={prefs.length}
+        initialNumToRender={cardIds.length}
         ListHeaderComponent={
           <CaptionText style={styles.instructions}>
             {text.instructions}
@@ -92,11 +104,7 @@ export function DashboardLayoutScreen() {
         }
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         dragHitSlop={handleColumn}
-        onDragEnd={({data, from, to}) => {
-          if (from !== to) {
-            dispatch(cardPrefsChanged(data));
-          }
-        }}
+        onDragEnd={({from, to}) => dispatch(changeCardOrder(from, to))}
         containerStyle={styles.list}
         contentContainerStyle={columnStyle}
       />

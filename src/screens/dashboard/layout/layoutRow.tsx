@@ -1,55 +1,60 @@
 import {AccessibilityInfo, Pressable, View} from 'react-native';
 import {BodyText, CaptionText, Card, Icon, Toggle} from 'components';
 import {createThemedStyles, useAppTheme} from 'contexts';
-import {moveCard, setCardVisibility} from 'domain/cardLayout';
-import {CARDS, type CardPref} from 'domain/cardPrefs';
+import {DEFAULT_CARD_PREFS, type CardId} from 'domain/cardPrefs';
 import {isSensorKey} from 'domain/sensors';
 import {useAppDispatch, useAppSelector} from 'hooks';
+import {PartIcon} from 'screens/rules/partIcon';
+import {changeCardOrder, changeCardVisibility} from 'store/cardLayoutThunks';
 import {selectHasKit, selectIsSensorOnKit} from 'store/connectionSlice';
-import {cardPrefsChanged, selectCardPrefs} from 'store/preferencesSlice';
+import {selectCardPrefs} from 'store/preferencesSlice';
 import {strings} from 'strings';
 
 const text = strings.cardLayout;
 
 export const HANDLE_WIDTH = 52;
+const CARD_COUNT = DEFAULT_CARD_PREFS.length;
 
-type Props = {pref: CardPref; isDragged: boolean; onDragStart(): void};
+type Props = {id: CardId; isDragged: boolean; onDragStart(): void};
 
-function listMoves(index: number, cardCount: number) {
+function listMoves(index: number) {
   return [
     {name: 'moveUp', label: text.moveUp, toIndex: index - 1},
     {name: 'moveDown', label: text.moveDown, toIndex: index + 1},
     {name: 'moveToTop', label: text.moveToTop, toIndex: 0},
   ].filter(
-    ({toIndex}) => toIndex >= 0 && toIndex < cardCount && toIndex !== index,
+    ({toIndex}) => toIndex >= 0 && toIndex < CARD_COUNT && toIndex !== index,
   );
 }
 
-export function LayoutRow({pref, isDragged, onDragStart}: Props) {
-  const {id, visible, order} = pref;
+export function LayoutRow({id, isDragged, onDragStart}: Props) {
   const styles = useStyles();
-  const {accents, colors} = useAppTheme();
+  const {colors} = useAppTheme();
   const dispatch = useAppDispatch();
-  const prefs = useAppSelector(selectCardPrefs);
+  const index = useAppSelector(state =>
+    selectCardPrefs(state).findIndex(pref => pref.id === id),
+  );
+  const isVisible = useAppSelector(state =>
+    selectCardPrefs(state).some(pref => pref.id === id && pref.visible),
+  );
   const isMissing = useAppSelector(
     state =>
       isSensorKey(id) && selectHasKit(state) && !selectIsSensorOnKit(state, id),
   );
-  const {icon, accent} = CARDS[id];
   const name = strings.cardNames[id];
-  const moves = listMoves(order, prefs.length);
+  const moves = listMoves(index);
   const details = [
     isSensorKey(id) ? text.sensor : text.control,
     isMissing && strings.readings.notOnKit,
-    !visible && text.hidden,
+    !isVisible && text.hidden,
   ];
 
   function runMove(actionName: string) {
     const move = moves.find(candidate => candidate.name === actionName);
     if (move) {
-      dispatch(cardPrefsChanged(moveCard(prefs, order, move.toIndex)));
+      dispatch(changeCardOrder(index, move.toIndex));
       AccessibilityInfo.announceForAccessibility(
-        text.position(name, move.toIndex + 1, prefs.length),
+        text.position(name, move.toIndex + 1, CARD_COUNT),
       );
     }
   }
@@ -58,27 +63,21 @@ export function LayoutRow({pref, isDragged, onDragStart}: Props) {
     <Card
       testID={`layout-${id}-row`}
       style={[styles.row, isDragged && styles.draggedRow]}>
-      <Icon
-        name={icon}
-        size={24}
-        color={visible ? accents[accent] : colors.outline}
-      />
+      <PartIcon id={id} size={24} isMuted={!isVisible} />
       <View style={styles.texts}>
-        <BodyText tone={visible ? 'text' : 'mutedText'}>{name}</BodyText>
+        <BodyText tone={isVisible ? 'text' : 'mutedText'}>{name}</BodyText>
         <CaptionText>{details.filter(Boolean).join(' · ')}</CaptionText>
       </View>
       <Toggle
         testID={`layout-${id}-switch`}
         label={text.show(name)}
-        value={visible}
-        onChange={value =>
-          dispatch(cardPrefsChanged(setCardVisibility(prefs, id, value)))
-        }
+        value={isVisible}
+        onChange={value => dispatch(changeCardVisibility(id, value))}
       />
       <Pressable
         testID={`layout-${id}-handle`}
         role="button"
-        aria-label={text.position(name, order + 1, prefs.length)}
+        aria-label={text.position(name, index + 1, CARD_COUNT)}
         accessibilityHint={text.moveHint}
         accessibilityActions={moves.map(({name: actionName, label}) => ({
           name: actionName,
