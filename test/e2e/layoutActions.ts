@@ -1,13 +1,22 @@
 /** The list reorders only when the dragged row overlaps another, so the pointer moves in small steps. */
 const DRAG_STEP_LENGTH = 6;
 
-export async function openLayout({connect, tap}) {
-  await connect();
-  await tap('dashboard-menu-button');
-  await tap('menu-layout-row');
+/** Playwright scrolls the list when it retries a click on a row that is still sliding in. */
+export async function waitForLayoutTransition({page, getByTestId}) {
+  await page.waitForFunction(
+    list => list.getBoundingClientRect().left === 0,
+    await getByTestId('layout-list').elementHandle(),
+  );
 }
 
-/** Presses the handle of `cardId` and moves it up past the row of `targetCardId`, without releasing it. */
+export async function openLayout(session) {
+  await session.connect();
+  await session.tap('dashboard-menu-button');
+  await session.tap('menu-layout-row');
+  await waitForLayoutTransition(session);
+}
+
+/** Presses the handle of `cardId` and moves it up to the row of `targetCardId`, without releasing it. */
 export async function holdAndRaiseCard(
   {page, getByTestId},
   cardId,
@@ -27,7 +36,7 @@ export async function holdAndRaiseCard(
   );
   await page.mouse.move(
     target.x + target.width / 2,
-    target.y - target.height / 4,
+    target.y + target.height / 4,
     {steps: Math.ceil(Math.abs(target.y - start.y) / DRAG_STEP_LENGTH)},
   );
 }
