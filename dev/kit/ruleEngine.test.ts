@@ -17,13 +17,13 @@ function startRule(overrides, readings = {temp: 30}) {
   jest.spyOn(device, 'runAction').mockImplementation(() => {
     firingTimes.push((now - startedAt) / SECOND_MS);
   });
-  const send = (method, suffix, body) =>
+  const sendRequest = (method, suffix, body) =>
     handleApiRequest(device, {
       method,
       path: `/api/rules/${rule.id}${suffix}`,
       body,
     });
-  send('POST', '/start');
+  sendRequest('POST', '/start');
   device.runLoop();
 
   function advanceSeconds(seconds, stepSeconds = 1) {
@@ -36,7 +36,14 @@ function startRule(overrides, readings = {temp: 30}) {
     device.configure({readings: {temp}});
     advanceSeconds(seconds);
   }
-  return {rule, startedAt, firingTimes, send, advanceSeconds, holdTemperature};
+  return {
+    rule,
+    startedAt,
+    firingTimes,
+    sendRequest,
+    advanceSeconds,
+    holdTemperature,
+  };
 }
 
 test('once fires at the first true and returns to idle', () => {
@@ -73,18 +80,18 @@ test('interval fires every N seconds only while true', () => {
 });
 
 test('a stopped rule does not fire', () => {
-  const {firingTimes, send, holdTemperature} = startRule({}, {temp: 20});
+  const {firingTimes, sendRequest, holdTemperature} = startRule({}, {temp: 20});
 
-  send('POST', '/stop');
+  sendRequest('POST', '/stop');
   holdTemperature(30, 3);
 
   expect(firingTimes).toEqual([]);
 });
 
 test('a second start request does not fire a running rule again', () => {
-  const {firingTimes, send, advanceSeconds} = startRule({});
+  const {firingTimes, sendRequest, advanceSeconds} = startRule({});
 
-  send('POST', '/start');
+  sendRequest('POST', '/start');
   advanceSeconds(2);
 
   expect(firingTimes).toEqual([0]);
@@ -136,10 +143,10 @@ test.each(['all', 'any'])(
 
 test('an edit keeps the state and restarts the delay', () => {
   const timer = {type: 'delay', seconds: 10};
-  const {rule, firingTimes, send, advanceSeconds} = startRule({timer});
+  const {rule, firingTimes, sendRequest, advanceSeconds} = startRule({timer});
 
   advanceSeconds(6);
-  send('PUT', '', createRule({timer, name: 'Renamed', state: 'idle'}));
+  sendRequest('PUT', '', createRule({timer, name: 'Renamed', state: 'idle'}));
   advanceSeconds(20);
 
   expect(firingTimes).toEqual([16]);

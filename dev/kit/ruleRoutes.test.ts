@@ -7,17 +7,17 @@ function createKit(rules) {
   const device = new KitDevice(() => 0);
   device.configure({sensors: ['temp']});
   device.rules = rules;
-  const send = (method, path, body) =>
+  const sendRequest = (method, path, body) =>
     handleApiRequest(device, {method, path: `/api/rules${path}`, body}).body;
-  return {device, send};
+  return {device, sendRequest};
 }
 
 test('POST stores a rule as idle and never fired', () => {
-  const {send} = createKit([]);
+  const {sendRequest} = createKit([]);
 
-  send('POST', '', createRule({state: 'running', lastFiredAt: 5}));
+  sendRequest('POST', '', createRule({state: 'running', lastFiredAt: 5}));
 
-  expect(send('GET', '')).toEqual([createRule()]);
+  expect(sendRequest('GET', '')).toEqual([createRule()]);
 });
 
 test.each([
@@ -31,9 +31,9 @@ test.each([
     /sensor gas/,
   ],
 ])('POST refuses a rule with %s', (_case, overrides, expectedError) => {
-  const {device, send} = createKit(createRules(1));
+  const {device, sendRequest} = createKit(createRules(1));
 
-  const reply = send('POST', '', createRule(overrides));
+  const reply = sendRequest('POST', '', createRule(overrides));
 
   expect(reply).toEqual({
     ok: false,
@@ -43,18 +43,22 @@ test.each([
 });
 
 test('POST refuses a 17th rule', () => {
-  const {send} = createKit(createRules(16));
+  const {sendRequest} = createKit(createRules(16));
 
-  expect(send('POST', '', createRule())).toEqual({
+  expect(sendRequest('POST', '', createRule())).toEqual({
     ok: false,
     error: 'the kit holds 16 rules',
   });
 });
 
 test('PUT that disables a running rule stops it', () => {
-  const {device, send} = createKit([createRule({state: 'running'})]);
+  const {device, sendRequest} = createKit([createRule({state: 'running'})]);
 
-  send('PUT', '/hot-fan', createRule({enabled: false, state: 'running'}));
+  sendRequest(
+    'PUT',
+    '/hot-fan',
+    createRule({enabled: false, state: 'running'}),
+  );
 
   expect(device.rules).toEqual([
     createRule({enabled: false, state: 'stopped'}),
@@ -62,18 +66,18 @@ test('PUT that disables a running rule stops it', () => {
 });
 
 test('start refuses a disabled rule', () => {
-  const {send} = createKit([createRule({enabled: false})]);
+  const {sendRequest} = createKit([createRule({enabled: false})]);
 
-  expect(send('POST', '/hot-fan/start')).toEqual({
+  expect(sendRequest('POST', '/hot-fan/start')).toEqual({
     ok: false,
     error: 'the rule is disabled',
   });
 });
 
 test('DELETE finds a rule by its URL-encoded id', () => {
-  const {device, send} = createKit([createRule({id: 'a/b c'})]);
+  const {device, sendRequest} = createKit([createRule({id: 'a/b c'})]);
 
-  send('DELETE', '/a%2Fb%20c');
+  sendRequest('DELETE', '/a%2Fb%20c');
 
   expect(device.rules).toEqual([]);
 });

@@ -5,28 +5,47 @@ import {
   isThresholdOutOfRange,
 } from './ruleAnalysis';
 
-const onTemp = (op, value) => ({sensor: 'temp', op, value});
-const onMotion = (op, value) => ({sensor: 'motion', op, value});
-const setRelay = on => ({target: 'relay', payload: {on}});
+const createTempCondition = (op, value) => ({sensor: 'temp', op, value});
+const createMotionCondition = (op, value) => ({sensor: 'motion', op, value});
+const createRelayAction = on => ({target: 'relay', payload: {on}});
 
 describe('findContradiction', () => {
   test.each([
-    [[onTemp('>', 30), onTemp('<', 20)], 'temp'],
-    [[onTemp('>', 20), onTemp('<=', 20)], 'temp'],
-    [[onTemp('==', 20), onTemp('==', 21)], 'temp'],
-    [[onTemp('>=', 20), onTemp('<=', 20), onTemp('!=', 20)], 'temp'],
-    [[onMotion('==', true), onMotion('!=', true)], 'motion'],
-    [[onTemp('>', 20), onTemp('<', 20.1)], undefined],
-    [[onTemp('>=', 20), onTemp('<=', 20)], undefined],
-    [[onMotion('==', true), onMotion('!=', false)], undefined],
-    [[onTemp('>', 30), {sensor: 'probeTemp', op: '<', value: 20}], undefined],
-    [[onTemp('>', 30), onTemp('<', NaN)], undefined],
+    [[createTempCondition('>', 30), createTempCondition('<', 20)], 'temp'],
+    [[createTempCondition('>', 20), createTempCondition('<=', 20)], 'temp'],
+    [[createTempCondition('==', 20), createTempCondition('==', 21)], 'temp'],
+    [
+      [
+        createTempCondition('>=', 20),
+        createTempCondition('<=', 20),
+        createTempCondition('!=', 20),
+      ],
+      'temp',
+    ],
+    [
+      [createMotionCondition('==', true), createMotionCondition('!=', true)],
+      'motion',
+    ],
+    [[createTempCondition('>', 20), createTempCondition('<', 20.1)], undefined],
+    [[createTempCondition('>=', 20), createTempCondition('<=', 20)], undefined],
+    [
+      [createMotionCondition('==', true), createMotionCondition('!=', false)],
+      undefined,
+    ],
+    [
+      [createTempCondition('>', 30), {sensor: 'probeTemp', op: '<', value: 20}],
+      undefined,
+    ],
+    [[createTempCondition('>', 30), createTempCondition('<', NaN)], undefined],
   ])('for ALL of %j returns %s', (conditions, expectedSensor) => {
     expect(findContradiction(createRule({conditions}))).toBe(expectedSensor);
   });
 
   test('finds none in ANY conditions', () => {
-    const conditions = [onTemp('>', 30), onTemp('<', 20)];
+    const conditions = [
+      createTempCondition('>', 30),
+      createTempCondition('<', 20),
+    ];
 
     expect(
       findContradiction(createRule({join: 'any', conditions})),
@@ -40,14 +59,14 @@ test.each([
   [50, false],
   [50.1, true],
 ])('isThresholdOutOfRange for temp %d is %s', (value, expected) => {
-  expect(isThresholdOutOfRange(onTemp('>', value))).toBe(expected);
+  expect(isThresholdOutOfRange(createTempCondition('>', value))).toBe(expected);
 });
 
 describe('createOppositeLogic', () => {
   test.each([
-    [onTemp('>', 28), onTemp('<=', 28)],
-    [onTemp('<', 28), onTemp('>=', 28)],
-    [onMotion('==', true), onMotion('==', false)],
+    [createTempCondition('>', 28), createTempCondition('<=', 28)],
+    [createTempCondition('<', 28), createTempCondition('>=', 28)],
+    [createMotionCondition('==', true), createMotionCondition('==', false)],
   ])('negates %j', (condition, expected) => {
     const opposite = createOppositeLogic(
       createRule({conditions: [condition]}),
@@ -71,18 +90,23 @@ describe('createOppositeLogic', () => {
   test.each([
     [
       'has two conditions',
-      {conditions: [onTemp('>', 28), onMotion('==', true)]},
+      {
+        conditions: [
+          createTempCondition('>', 28),
+          createMotionCondition('==', true),
+        ],
+      },
     ],
     [
       'ends by switching the output off',
-      {actions: [setRelay(true), setRelay(false)]},
+      {actions: [createRelayAction(true), createRelayAction(false)]},
     ],
   ])('returns null for a rule that %s', (_case, overrides) => {
     expect(createOppositeLogic(createRule(overrides), [])).toBeNull();
   });
 
   test('returns null when another rule switches the output off', () => {
-    const otherRule = createRule({actions: [setRelay(false)]});
+    const otherRule = createRule({actions: [createRelayAction(false)]});
 
     expect(createOppositeLogic(createRule(), [otherRule])).toBeNull();
   });

@@ -71,7 +71,7 @@ export function createUnnamedRule(kitSensors: readonly SensorKey[]): Rule {
 }
 
 /** Returns `base` and `suffix`, numbered if that name is taken, with `base` shortened to fit. */
-export function findFreeName(
+function findUnusedName(
   entries: readonly RuleEntry[],
   base: string,
   suffix = '',
@@ -93,7 +93,7 @@ function createRuleFromSource(
   kitSensors: readonly SensorKey[],
 ): Rule | null {
   const createNamedRule = (logic: RuleLogic, base: string, suffix?: string) =>
-    createNewRule(findFreeName(entries, base, suffix), logic);
+    createNewRule(findUnusedName(entries, base, suffix), logic);
 
   if (duplicateOfId) {
     const original = findRule(entries, duplicateOfId);

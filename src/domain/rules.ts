@@ -9,8 +9,8 @@ export const MAX_RULE_COUNT = 16;
 export const MAX_RULE_NAME_LENGTH = 32;
 export const MAX_CONDITION_COUNT = 4;
 export const MAX_ACTION_COUNT = 4;
-export const DELAY_RANGE_SECONDS = {min: 1, max: 86400} as const;
-export const INTERVAL_RANGE_SECONDS = {min: 5, max: 3600} as const;
+const DELAY_RANGE_SECONDS = {min: 1, max: 86400} as const;
+const INTERVAL_RANGE_SECONDS = {min: 5, max: 3600} as const;
 export const OPERATORS = ['>', '<', '>=', '<=', '==', '!='] as const;
 export const BOOLEAN_OPERATORS = ['==', '!='] as const;
 

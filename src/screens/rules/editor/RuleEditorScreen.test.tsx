@@ -234,7 +234,7 @@ describe('keeping the draft', () => {
     expect(kit.device.rules).toEqual([createRule({name: 'Renamed'})]);
   });
 
-  test('on a replacement kit, Save adds the draft and spares the rule that has the same id', async () => {
+  test('on a replacement kit, Save adds the draft and keeps the rule that has the same id', async () => {
     const {kit} = await editRule(createRule(), {clock: 'uptime'});
 
     kit.device.rules = [createRule({name: 'Their rule'})];
