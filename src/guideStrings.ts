@@ -7,7 +7,7 @@ const TRANSISTOR_LEGS: Record<string, string> = {
 export const guideStrings = {
   guides: {
     searchLabel: 'Search the guides',
-    searchPlaceholder: 'Search by name, job or pin',
+    searchPlaceholder: 'Name, job or pin',
     clearSearch: 'Clear search',
     noMatchTitle: 'No part matches that',
     noMatch:

@@ -14,7 +14,7 @@ export const servo: Guide = {
   safetyNotes: [
     'Keep fingers and hair clear of the arm, and never force or block it.',
     'Never power it from 3V3, VIN or a signal pin.',
-    'A capacitor that is the wrong way round can burst. Its stripe goes to −.',
+    'A capacitor that is the wrong way round can burst. Its stripe goes to the − side.',
   ],
   commonMistakes: [
     {

@@ -89,14 +89,14 @@ function GuideList({query, onClear}: {query: string; onClear(): void}) {
   );
 }
 
-export function GuidesScreen() {
+function SearchableGuideList() {
   const [query, setQuery] = useState('');
   // The field shows a keystroke before the list follows it.
   const listQuery = useDeferredValue(query);
   const {paddingHorizontal} = useColumnStyle(useTwoColumns().maxWidth);
   return (
-    <ScreenFrame>
-      <TabHeader title={strings.tabs.guides} />
+    <>
+      {' '}
       <View style={[styles.searchRow, {paddingHorizontal}]}>
         <TextField
           testID="guide-search-input"
@@ -121,6 +121,15 @@ export function GuidesScreen() {
         )}
       </View>
       <GuideList query={listQuery} onClear={() => setQuery('')} />
+    </>
+  );
+}
+
+export function GuidesScreen() {
+  return (
+    <ScreenFrame>
+      <TabHeader title={strings.tabs.guides} />
+      <SearchableGuideList />
     </ScreenFrame>
   );
 }

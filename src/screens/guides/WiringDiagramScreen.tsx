@@ -19,13 +19,14 @@ import {StepControls} from './diagram/stepControls';
 import {ZoomableDiagram} from './diagram/zoomableDiagram';
 
 const BUTTON_ZOOM_FACTOR = 2;
+const BOTTOM_PANEL_HEIGHT = 212;
 
 type Props = StaticScreenProps<{guideId: GuideId; stepIndex: number | null}>;
 
 export function WiringDiagramScreen({route}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {width, height} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
   const {title, wiring} = GUIDES[route.params.guideId];
   const [stepIndex, setStepIndex] = useState(route.params.stepIndex);
   const [viewport, setViewport] = useState(FITTED_VIEWPORT);
@@ -68,7 +69,14 @@ export function WiringDiagramScreen({route}: Props) {
           onViewportChange={setViewport}
         />
         <ScrollView
-          style={isLandscape ? styles.sidePanel : styles.bottomPanel}
+          style={
+            isLandscape
+              ? styles.sidePanel
+              : [
+                  styles.bottomPanel,
+                  {height: BOTTOM_PANEL_HEIGHT * Math.max(fontScale, 1)},
+                ]
+          }
           contentContainerStyle={styles.panelContent}>
           <View style={styles.zoomButtons}>
             <IconButton
@@ -115,7 +123,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   // Fixed sizes keep the diagram still when a step's sentence changes length.
   bottomPanel: {
     flexGrow: 0,
-    height: 212,
     maxHeight: '45%',
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -8,7 +8,7 @@ export const MAX_LABEL_SCALE = 1.4;
 export const LABEL_FONT_SIZE = 12;
 export const LABEL_LINE_HEIGHT = 16;
 
-const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_CHARACTER_WIDTH = 7.5;
 const MIN_VALUE_LABEL_LENGTH = 3;
 const LABEL_MARGIN = 8;
 /** Room for the marker on the latest sample. */

@@ -48,10 +48,10 @@ type ValueLabelsProps = {
 };
 
 function ValueLabels({geometry, unit}: ValueLabelsProps) {
-  const {getY, labelHeight, valueTicks, valueLabelWidth: width} = geometry;
+  const {getY, labelHeight, valueTicks, valueLabelWidth: minWidth} = geometry;
   return (
     <>
-      <ChartLabel style={[styles.valueLabel, styles.unit, {width}]}>
+      <ChartLabel style={[styles.valueLabel, styles.unit, {minWidth}]}>
         {unit}
       </ChartLabel>
       {valueTicks.map(({value, label}) => (
@@ -59,7 +59,7 @@ function ValueLabels({geometry, unit}: ValueLabelsProps) {
           key={value}
           style={[
             styles.valueLabel,
-            {width, top: getY(value) - labelHeight / 2},
+            {minWidth, top: getY(value) - labelHeight / 2},
           ]}>
           {label}
         </ChartLabel>
