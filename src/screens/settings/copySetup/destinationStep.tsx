@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppButton, CaptionText, Card, EmptyState} from 'components';
 import {
@@ -97,7 +97,8 @@ function CopyReview({
     isComplete,
   };
 
-  useEffect(() => {
+  // A passive effect would deactivate the leave guard only after Done is already pressable.
+  useLayoutEffect(() => {
     onCompletionChange(isComplete);
     return () => onCompletionChange(false);
   }, [isComplete, onCompletionChange]);
