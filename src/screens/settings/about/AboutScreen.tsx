@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: 16,
   },
-  libraryName: {flex: 1, fontSize: 14, lineHeight: 20},
+  libraryName: {flex: 1, minWidth: 0, fontSize: 14, lineHeight: 20},
 });

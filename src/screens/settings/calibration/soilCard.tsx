@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {CaptionText, Card, CardHeading, FigureText} from 'components';
 import {useAppTheme} from 'contexts';
 import {computeSoilPercent, type SoilCalibration} from 'domain/calibration';
@@ -13,6 +13,8 @@ import {
 } from 'store/readingsSlice';
 import {strings} from 'strings';
 import {clamp} from 'tools';
+
+const MIN_FIGURE_WIDTH = 110;
 
 type Props = {
   /** The captured values, once they are usable. Until then the card shows the kit's own percentage. */
@@ -31,8 +33,9 @@ type FigureProps = {
 };
 
 function LabeledFigure({label, text, unit, isStale, testID}: FigureProps) {
+  const flexBasis = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={[styles.figure, {flexBasis}]}>
       <FigureText
         testID={testID}
         tone={isStale ? 'mutedText' : 'text'}
@@ -130,7 +133,7 @@ export function SoilCard(props: Props) {
 const styles = StyleSheet.create({
   card: {gap: 6},
   figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 22},
-  figure: {flexGrow: 1, flexBasis: 110},
+  figure: {flexGrow: 1},
   number: {fontSize: 36},
   unit: {fontSize: 18, fontWeight: '400'},
   barRow: {flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 6},

@@ -27,9 +27,7 @@ function KitSummary({label, setup}: {label: string; setup?: KitSetup}) {
         {name}
       </BodyText>
       {setup && (
-        <CaptionText numberOfLines={1} style={styles.address}>
-          {setup.address}
-        </CaptionText>
+        <CaptionText style={styles.address}>{setup.address}</CaptionText>
       )}
     </View>
   );
@@ -66,5 +64,5 @@ const styles = StyleSheet.create({
   arrow: {height: TILE_SIZE, justifyContent: 'center'},
   label: {marginTop: 6},
   name: {maxWidth: '100%', fontWeight: '700', textAlign: 'center'},
-  address: {maxWidth: '100%'},
+  address: {maxWidth: '100%', textAlign: 'center'},
 });

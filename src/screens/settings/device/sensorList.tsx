@@ -1,11 +1,15 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BodyText, CaptionText, Card, CardTitle} from 'components';
 import {SENSOR_KEYS, type SensorKey} from 'domain/sensors';
 import {PartIcon} from 'screens/rules/partIcon';
 import {strings} from 'strings';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
 /** Every sensor that the app knows, with those that the kit lacks marked. */
 export function SensorList({kitSensors}: {kitSensors: SensorKey[]}) {
+  const {fontScale} = useWindowDimensions();
+  const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
   return (
     <Card style={styles.card}>
       <CardTitle role="heading">
@@ -22,7 +26,7 @@ export function SensorList({kitSensors}: {kitSensors: SensorKey[]}) {
               key={key}
               testID={`device-sensor-${key}`}
               accessible
-              style={styles.sensor}>
+              style={[styles.sensor, {width}]}>
               <PartIcon id={key} isMuted={!isOnKit} />
               <View style={styles.texts}>
                 <BodyText
@@ -49,7 +53,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minWidth: '50%',
     minHeight: 34,
   },
   texts: {flexShrink: 1},
