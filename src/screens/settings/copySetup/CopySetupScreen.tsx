@@ -43,7 +43,8 @@ function CopySteps({source}: {source: KitSetup}) {
     <>
       {hasDestination ? (
         // The key starts a new review for each kit, also for one that takes over the address.
-        <WideScrollColumn key={kitIdentity}>
+        // Every button is disabled while copying, so the column itself takes keyboard focus.
+        <WideScrollColumn key={kitIdentity} tabIndex={0}>
           <ReconnectingBanner />
           <DestinationStep
             source={source}
