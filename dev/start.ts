@@ -47,14 +47,16 @@ async function startDevServers() {
     8080,
     LOOPBACK_HOST,
   );
-  const metroPort = await requireFreePort('RCT_METRO_PORT', 8081, phoneHost);
+  // A phone reaches Metro over Wi-Fi or, on Android, through a USB tunnel to the loopback address.
+  const metroHost = process.env.KIT_HOST ? '0.0.0.0' : LOOPBACK_HOST;
+  const metroPort = await requireFreePort('RCT_METRO_PORT', 8081, metroHost);
 
   const kit = await startKitServer({
     host: phoneHost,
     port: kitPort,
     log: line => console.log(`[kit] ${line}`),
   });
-  startPhoneMetro(phoneHost, metroPort);
+  startPhoneMetro(metroHost, metroPort);
   console.log('Building the browser preview. The first build takes a minute.');
   const preview = await startPreviewServer(previewPort);
 
