@@ -13,7 +13,7 @@ export async function reportDoubleFontScale(page) {
   await page.reload();
 }
 
-/** Doubles the size of the text that is on the page now, except icons, LCD cells and tab labels. */
+/** Doubles the size of the text that is on the page now, except icons, LCD cells and tab labels. It ignores `maxFontSizeMultiplier`. */
 export function doubleTextSize(page) {
   return page.evaluate(`
     [...document.querySelectorAll('[dir=auto], [dir=auto] span')]

@@ -84,6 +84,7 @@ function GuideContent({guideId}: {guideId: GuideId}) {
             </View>
             <View style={columnStyle}>
               <PinTableCard wiring={guide.wiring} />
+              <HowItWorksCard text={guide.howItWorks} />
               <TestCard guideId={guideId} onShowChecks={showChecks} />
               <ListGroup>
                 <ListRow
@@ -96,7 +97,6 @@ function GuideContent({guideId}: {guideId: GuideId}) {
                   onPress={showChecks}
                 />
               </ListGroup>
-              <HowItWorksCard text={guide.howItWorks} />
               {guideId === 'esp32' && <PinMapCard />}
               <RelatedLinks guideId={guideId} />
             </View>
