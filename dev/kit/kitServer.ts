@@ -56,8 +56,6 @@ function sendReply(response: ServerResponse, status: number, json: string) {
   response.writeHead(status, {'Content-Type': 'application/json'}).end(json);
 }
 
-export type KitServer = Awaited<ReturnType<typeof startKitServer>>;
-
 export async function startKitServer({
   host = '127.0.0.1',
   port = 0,

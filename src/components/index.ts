@@ -7,13 +7,12 @@ export {ConfirmDialog} from './confirmDialog';
 export {EmptyState, LoadingState} from './emptyState';
 export {ErrorBoundary} from './errorBoundary';
 export {Icon} from './icon';
-export {LabeledSlider} from './labeledSlider';
 export {ListGroup, ListRow, RadioRow} from './listRow';
 export {BuzzerInput} from './outputs/buzzerInput';
 export {LcdInput} from './outputs/lcdInput';
-export {LcdPreview} from './outputs/lcdPreview';
 export {RgbInput} from './outputs/rgbInput';
 export {ServoInput} from './outputs/servoInput';
+export {PartIcon} from './partIcon';
 export {ScreenFrame, ScrollColumn, useColumnStyle} from './screenFrame';
 export {BackButton, ScreenHeader} from './screenHeader';
 export {Sheet} from './sheet';
@@ -30,3 +29,5 @@ export {
   TitleText,
   type TextTone,
 } from './typography';
+export {useTwoColumns} from './useTwoColumns';
+export {ColumnPair, WideScrollColumn} from './wideLayout';

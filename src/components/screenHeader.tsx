@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from 'contexts';
 import {strings} from 'strings';
@@ -30,6 +30,7 @@ type Props = {
 export function ScreenHeader({title, subtitle, leading, trailing}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useWindowDimensions().fontScale > 1;
   return (
     <View
       style={[
@@ -42,7 +43,9 @@ export function ScreenHeader({title, subtitle, leading, trailing}: Props) {
       ]}>
       {leading ?? <BackButton />}
       <View style={styles.titles}>
-        <TitleText numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <TitleText
+          numberOfLines={isLargeText ? 2 : 1}
+          maxFontSizeMultiplier={1.5}>
           {title}
         </TitleText>
         {subtitle}

@@ -88,7 +88,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   // The border of the field shows focus.
   input: {minHeight: 48, outlineWidth: 0, outlineStyle: 'solid'},
-  suffix: {marginTop: 3},
+  suffix: {marginTop: 4, marginLeft: 4},
   focused: {
     borderColor: colors.primary,
     boxShadow: `0 0 0 1px ${colors.primary}`,

@@ -5,7 +5,7 @@ export type Sample = {ts: number; value: number | null};
 export type MeasuredSample = {ts: number; value: number};
 export type ValueRange = {min: number; max: number};
 
-export const MAX_SAMPLE_COUNT = 60;
+const MAX_SAMPLE_COUNT = 60;
 
 /** The slowest poll interval plus the request timeout. A longer pause means missed readings. */
 const MAX_SAMPLE_SPACING_MS = 8000;

@@ -126,10 +126,12 @@ export function describeAction({target, payload}: Action): Phrase {
         : words.describeColor(formatHexColor(payload));
     }
     case 'servo':
-      return words.describeServoMove(strings.units.degrees(payload.angle));
+      return words.describeServoMove(
+        strings.units.formatDegrees(payload.angle),
+      );
     case 'buzzer':
       return words.describeBeep(
-        attachUnits(strings.units.milliseconds(payload.durationMs)),
+        attachUnits(strings.units.formatMilliseconds(payload.durationMs)),
       );
     case 'lcd': {
       const lines = [payload.line1.trim(), payload.line2.trim()].filter(

@@ -15,7 +15,7 @@ export type SensorTestResult =
   | {phase: 'unsteady' | 'alreadyActive' | 'noResponse'}
   | {phase: 'responded' | 'reversed'; baseline: number; response: number};
 
-export const BASELINE_SAMPLE_COUNT = 4;
+const BASELINE_SAMPLE_COUNT = 4;
 
 /** With the baseline, this fits in a sensor's history. */
 export const MAX_RESPONSE_SAMPLE_COUNT = 45;

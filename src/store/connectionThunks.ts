@@ -59,7 +59,7 @@ export function refreshDeviceInfo(): DeviceInfoThunk {
       context.kitClient?.cancelQueuedWrites();
       dispatch(kitReplaced(device));
       dispatch(appSettingsChanged({lastDeviceName: device.name}));
-      const text = strings.connection.kitReplaced(device.name);
+      const text = strings.connection.describeReplacement(device.name);
       dispatch(toastRequested({text, tone: 'info'}));
     }
     return result;

@@ -31,7 +31,7 @@ function revertCommand(command: Command, failure: RequestFailure): AppThunk {
     const {target} = command.action;
     if (selectPendingCommand(getState(), target)?.id === command.id) {
       dispatch(commandFailed(command));
-      const text = strings.controls.commandFailed(
+      const text = strings.controls.describeCommandFailure(
         strings.cardNames[target],
         strings.describeFailure(failure),
       );
@@ -114,7 +114,9 @@ export function turnEverythingOff(): AppThunk<Promise<void>> {
     );
     if (confirmations.every(Boolean)) {
       const text = lockedAction
-        ? strings.controls.allOffExcept(strings.cardNames[lockedAction.target])
+        ? strings.controls.describeAllOffExcept(
+            strings.cardNames[lockedAction.target],
+          )
         : strings.controls.allOff;
       dispatch(toastRequested({text, tone: 'info'}));
     }

@@ -4,10 +4,9 @@ import {createFirmwareFeed} from 'services/firmwareFeed';
 import {sendHttpRequest} from 'services/http';
 import {RELEASE} from '../fakes/firmwareFeed';
 import {createFakeServices} from '../fakes/services';
-import {launchConnectedApp} from '../helpers/app';
+import {launchConnectedApp, pressWhenEnabled} from '../helpers/app';
 import {startKit} from '../helpers/kit';
 import {createRule} from '../helpers/rules';
-import {pressWhenEnabled} from '../helpers/settings';
 
 const BACK = 'back-button';
 const TOUR_WITHOUT_FIRMWARE = [

@@ -1,14 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {StatusBar} from 'react-native';
 import {themes} from 'theme';
-import {launchApp, launchConnectedApp} from '../helpers/app';
+import {launchApp, launchConnectedApp, pressWhenEnabled} from '../helpers/app';
 import {startKit} from '../helpers/kit';
-import {
-  captureSoilRaw,
-  listWrites,
-  openSettingsRow,
-  pressWhenEnabled,
-} from '../helpers/settings';
+import {captureSoilRaw, listWrites, openSettingsRow} from '../helpers/settings';
 
 test('check 8, close calibration readings: dry 2000 and wet 1900 are rejected with "Readings too close"', async () => {
   const kit = await startKit();

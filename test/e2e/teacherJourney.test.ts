@@ -37,11 +37,10 @@ async function arrangeDashboard(session) {
   await session.tap('settings-layout-row');
   await waitForLayoutTransition(session);
   await session.tap('layout-gas-switch');
+  await dragCard(session, 'soil', 'temp', 'Soil moisture, position 1 of 16');
   await session.getByTestId('layout-lcd-row').scrollIntoViewIfNeeded();
   await dragCard(session, 'servo', 'led', 'Servo, position 11 of 16');
   await dragCard(session, 'servo', 'motion', 'Servo, position 9 of 16');
-  await session.getByTestId('layout-temp-row').scrollIntoViewIfNeeded();
-  await dragCard(session, 'soil', 'temp', 'Soil moisture, position 1 of 16');
   await session.tap('back-button');
 }
 

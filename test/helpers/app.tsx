@@ -1,6 +1,13 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {App} from '../../src/App';
 import {createFakeServices} from '../fakes/services';
+import './preloadScreens';
 
 /** Renders the app and waits for Connect. Passing the same `services` again after `screen.unmount()` is a restart. */
 export async function launchApp(services = createFakeServices()) {
@@ -24,6 +31,12 @@ export async function launchConnectedApp(kit, services = createFakeServices()) {
 
 export async function pressByTestId(testID) {
   fireEvent.press(await screen.findByTestId(testID));
+}
+
+/** A control that needs the kit is disabled while a poll is overdue, which a busy machine can cause. */
+export async function pressWhenEnabled(testID) {
+  await waitFor(() => expect(screen.getByTestId(testID)).toBeEnabled());
+  await act(async () => fireEvent.press(screen.getByTestId(testID)));
 }
 
 export function dragSlider(testID, values) {

@@ -1,8 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Text, TextInput} from 'react-native';
-// Transforming these on first use would block the test for longer than the request timeout.
-import 'screens/rules/editor/RuleEditorScreen';
-import 'screens/rules/RulesScreen';
 import {launchConnectedApp, pressByTestId} from './app';
 import {startKit} from './kit';
 

@@ -1,11 +1,5 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {launchConnectedApp} from './app';
-
-/** A control that needs the kit is disabled while a poll is overdue, which a busy machine can cause. */
-export async function pressWhenEnabled(testID) {
-  await waitFor(() => expect(screen.getByTestId(testID)).toBeEnabled());
-  await act(async () => fireEvent.press(screen.getByTestId(testID)));
-}
+import {screen, waitFor} from '@testing-library/react-native';
+import {launchConnectedApp, pressWhenEnabled} from './app';
 
 /** Launches the app, connects to `kit` and opens a row of Settings, such as 'calibration'. */
 export async function openSettingsRow(kit, rowName) {

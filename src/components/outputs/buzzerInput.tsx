@@ -74,7 +74,7 @@ export function BuzzerInput({
         testID={`${testIDPrefix}-slider`}
         label={strings.controls.buzzerDuration}
         value={durationMs}
-        valueText={strings.units.milliseconds(durationMs)}
+        valueText={strings.units.formatMilliseconds(durationMs)}
         valueWidth={62}
         min={MIN_BUZZER_DURATION_MS}
         max={MAX_BUZZER_DURATION_MS}

@@ -61,7 +61,10 @@ export function LcdInput({
       placeholder: strings.controls.lcdLines[line],
       isLabelHidden: true,
       value: value[line],
-      suffix: strings.common.counter(value[line].length, LCD_COLUMN_COUNT),
+      suffix: strings.common.formatCounter(
+        value[line].length,
+        LCD_COLUMN_COUNT,
+      ),
       onChangeText: (input: string) => handleLineChange(line, input),
     };
   }
@@ -83,7 +86,7 @@ export function LcdInput({
       />
       {hasPlaceholder && replacedCharacters.length > 0 && (
         <AnnouncedCaption tone="warning">
-          {strings.controls.lcdReplaced(replacedCharacters)}
+          {strings.controls.describeLcdReplacements(replacedCharacters)}
         </AnnouncedCaption>
       )}
     </View>

@@ -31,7 +31,7 @@ export function LcdPreview({line1, line2, isDimmed = false}: Props) {
     <View
       accessible
       role="img"
-      aria-label={strings.controls.lcdPreview(line1, line2)}
+      aria-label={strings.controls.describeLcd(line1, line2)}
       style={[styles.frame, isDimmed && styles.dimmed]}>
       <LcdRow text={line1} />
       <LcdRow text={line2} />

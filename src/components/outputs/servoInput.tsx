@@ -59,7 +59,7 @@ export function ServoInput({
         label={strings.controls.servoAngle}
         value={angle}
         valueText={
-          value ? strings.units.degrees(angle) : strings.controls.notSet
+          value ? strings.units.formatDegrees(angle) : strings.controls.notSet
         }
         min={0}
         max={MAX_SERVO_ANGLE}
@@ -73,7 +73,7 @@ export function ServoInput({
         label={strings.controls.servoPresets}
         choices={PRESET_ANGLES.map(preset => ({
           value: preset,
-          title: strings.units.degrees(preset),
+          title: strings.units.formatDegrees(preset),
           testID: `${testIDPrefix}-${preset}-preset`,
         }))}
         value={value?.angle}

@@ -76,7 +76,7 @@ export function ConnectScreen() {
               initialText={lastAddress ?? ''}
               initialHint={
                 lastDeviceName
-                  ? strings.connect.lastUsedWith(lastDeviceName)
+                  ? strings.connect.describeLastUse(lastDeviceName)
                   : undefined
               }
               onConnected={leaveConnect}

@@ -3,11 +3,13 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   Banner,
+  ColumnPair,
   ListGroup,
   ListRow,
   ScreenFrame,
   ScreenHeader,
   ScrollColumn,
+  useTwoColumns,
 } from 'components';
 import type {GuideId} from 'domain/cards';
 import {isSensorKey} from 'domain/sensors';
@@ -27,7 +29,6 @@ import {PinMapCard, PinTableCard} from './pinCards';
 import {RelatedLinks} from './relatedLinks';
 import {TestCard} from './testCard/testCard';
 import {useScrollIntoView} from './useScrollIntoView';
-import {useTwoColumns} from './useTwoColumns';
 import {WiringCard} from './wiringCard';
 
 type NoReadingBannerProps = {guideId: GuideId; onShowChecks(): void};
@@ -63,44 +64,47 @@ function NoReadingBanner({guideId, onShowChecks}: NoReadingBannerProps) {
 
 function GuideContent({guideId}: {guideId: GuideId}) {
   const guide = GUIDES[guideId];
-  const {hasTwoColumns, maxWidth} = useTwoColumns();
+  const {maxWidth} = useTwoColumns();
   const {scrollRef, scrollProps, contentRef, scrollIntoView} =
     useScrollIntoView();
   const [areChecksShown, setAreChecksShown] = useState(false);
   const showChecks = () => setAreChecksShown(true);
-  const columnStyle = [styles.column, hasTwoColumns && styles.half];
   return (
     <ScreenFrame>
       <ScreenHeader title={guide.title} />
       <ScrollColumn {...scrollProps} ref={scrollRef} maxWidth={maxWidth}>
         <View ref={contentRef} collapsable={false} style={styles.column}>
           <NoReadingBanner guideId={guideId} onShowChecks={showChecks} />
-          <View style={[styles.column, hasTwoColumns && styles.row]}>
-            <View style={columnStyle}>
-              <AppearanceCard guideId={guideId} />
-              <SafetyCard guide={guide} />
-              <ExtraPartsCard wiring={guide.wiring} />
-              <WiringCard guideId={guideId} onStepShown={scrollIntoView} />
-            </View>
-            <View style={columnStyle}>
-              <PinTableCard wiring={guide.wiring} />
-              <HowItWorksCard text={guide.howItWorks} />
-              <TestCard guideId={guideId} onShowChecks={showChecks} />
-              <ListGroup>
-                <ListRow
-                  testID="guide-checks-row"
-                  icon="wrench-outline"
-                  title={strings.guide.notWorking}
-                  subtitle={strings.guide.describeMistakeCount(
-                    guide.commonMistakes.length,
-                  )}
-                  onPress={showChecks}
-                />
-              </ListGroup>
-              {guideId === 'esp32' && <PinMapCard />}
-              <RelatedLinks guideId={guideId} />
-            </View>
-          </View>
+          <ColumnPair
+            first={
+              <>
+                <AppearanceCard guideId={guideId} />
+                <SafetyCard guide={guide} />
+                <ExtraPartsCard wiring={guide.wiring} />
+                <WiringCard guideId={guideId} onStepShown={scrollIntoView} />
+              </>
+            }
+            second={
+              <>
+                <PinTableCard wiring={guide.wiring} />
+                <HowItWorksCard text={guide.howItWorks} />
+                <TestCard guideId={guideId} onShowChecks={showChecks} />
+                <ListGroup>
+                  <ListRow
+                    testID="guide-checks-row"
+                    icon="wrench-outline"
+                    title={strings.guide.notWorking}
+                    subtitle={strings.guide.describeMistakeCount(
+                      guide.commonMistakes.length,
+                    )}
+                    onPress={showChecks}
+                  />
+                </ListGroup>
+                {guideId === 'esp32' && <PinMapCard />}
+                <RelatedLinks guideId={guideId} />
+              </>
+            }
+          />
         </View>
       </ScrollColumn>
       {areChecksShown && (
@@ -122,6 +126,4 @@ export function GuideScreen({route}: StaticScreenProps<{guideId: GuideId}>) {
 
 const styles = StyleSheet.create({
   column: {gap: layout.gap},
-  row: {flexDirection: 'row'},
-  half: {flex: 1},
 });

@@ -9,6 +9,7 @@ import {
   SectionLabel,
   TextField,
   useColumnStyle,
+  useTwoColumns,
 } from 'components';
 import type {GuideId} from 'domain/cards';
 import {getGuideGroup, searchGuides, type GuideGroup} from 'guides/catalog';
@@ -16,7 +17,6 @@ import {TabHeader} from 'screens/shared/tabHeader';
 import {strings} from 'strings';
 import {layout} from 'theme';
 import {GuideRow} from './guideRow';
-import {useTwoColumns} from './useTwoColumns';
 
 /** A heading or a row. As a string, an item that still matches is equal after a keystroke and does not render again. */
 type ListItem = GuideGroup | GuideId;

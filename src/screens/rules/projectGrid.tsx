@@ -1,6 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {CaptionText, Card, CardHeading, SectionLabel} from 'components';
+import {
+  CaptionText,
+  Card,
+  CardHeading,
+  PartIcon,
+  SectionLabel,
+} from 'components';
 import {useAppTheme} from 'contexts';
 import {
   findMissingSensor,
@@ -12,7 +18,6 @@ import {useAppSelector} from 'hooks';
 import {selectDevice} from 'store/connectionSlice';
 import {strings} from 'strings';
 import {layout} from 'theme';
-import {PartIcon} from './partIcon';
 import {useColumnCount} from './useColumnCount';
 
 const MIN_CARD_WIDTH = 144;

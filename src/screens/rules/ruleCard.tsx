@@ -7,6 +7,7 @@ import {
   Card,
   Icon,
   IconButton,
+  PartIcon,
   TitleText,
   Toggle,
 } from 'components';
@@ -25,7 +26,6 @@ import {
 import {runRuleOperation} from 'store/ruleThunks';
 import {strings} from 'strings';
 import {OppositeOffer} from './oppositeOffer';
-import {PartIcon} from './partIcon';
 import {RuleMenu} from './ruleMenu';
 import {RuleStatus} from './ruleStatus';
 import {SentenceText} from './sentenceText';

@@ -1,11 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {version} from '../../../package.json';
-import {launchApp, launchConnectedApp} from '../../../test/helpers/app';
-import {startKit} from '../../../test/helpers/kit';
 import {
+  launchApp,
+  launchConnectedApp,
   pressWhenEnabled,
-  waitForTextContent,
-} from '../../../test/helpers/settings';
+} from '../../../test/helpers/app';
+import {startKit} from '../../../test/helpers/kit';
+import {waitForTextContent} from '../../../test/helpers/settings';
 
 async function openSettingsWithoutKit() {
   await launchApp();

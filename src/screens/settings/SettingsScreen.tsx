@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {
   AppButton,
+  ColumnPair,
   ListGroup,
   ListRow,
   RadioRow,
   ScreenFrame,
   SectionLabel,
+  WideScrollColumn,
 } from 'components';
 import {APP_VERSION} from 'config';
 import type {IconName} from 'domain/cards';
@@ -23,7 +25,6 @@ import {
 } from 'store/preferencesSlice';
 import {toastRequested} from 'store/toastSlice';
 import {strings} from 'strings';
-import {ColumnPair, WideScrollColumn} from './wideLayout';
 
 const THEME_ICONS: Record<ThemePreference, IconName> = {
   system: 'theme-light-dark',

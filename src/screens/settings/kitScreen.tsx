@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
-import {ScreenFrame, ScreenHeader} from 'components';
+import {ScreenFrame, ScreenHeader, WideScrollColumn} from 'components';
 import {useAppSelector} from 'hooks';
 import {NoKitState, ReconnectingBanner} from 'screens/shared/connectionStates';
 import {selectHasKit} from 'store/connectionSlice';
-import {WideScrollColumn} from './wideLayout';
 
 type Props = {title: string; noKitMessage: string; children: ReactNode};
 

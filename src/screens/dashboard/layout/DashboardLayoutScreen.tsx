@@ -34,7 +34,9 @@ function VisibleCount() {
   const prefs = useAppSelector(selectCardPrefs);
   const visibleCount = prefs.filter(({visible}) => visible).length;
   return (
-    <CaptionText>{text.shownCount(visibleCount, prefs.length)}</CaptionText>
+    <CaptionText>
+      {text.formatShownCount(visibleCount, prefs.length)}
+    </CaptionText>
   );
 }
 

@@ -1,10 +1,9 @@
 import {AccessibilityInfo, Pressable, View} from 'react-native';
-import {BodyText, CaptionText, Card, Icon, Toggle} from 'components';
+import {BodyText, CaptionText, Card, Icon, PartIcon, Toggle} from 'components';
 import {createThemedStyles, useAppTheme} from 'contexts';
 import {DEFAULT_CARD_PREFS, type CardId} from 'domain/cardPrefs';
 import {isSensorKey} from 'domain/sensors';
 import {useAppDispatch, useAppSelector} from 'hooks';
-import {PartIcon} from 'screens/rules/partIcon';
 import {changeCardOrder, changeCardVisibility} from 'store/cardLayoutThunks';
 import {selectHasKit, selectIsSensorOnKit} from 'store/connectionSlice';
 import {selectCardPrefs} from 'store/preferencesSlice';
@@ -54,7 +53,7 @@ export function LayoutRow({id, isDragged, onDragStart}: Props) {
     if (move) {
       dispatch(changeCardOrder(index, move.toIndex));
       AccessibilityInfo.announceForAccessibility(
-        text.position(name, move.toIndex + 1, CARD_COUNT),
+        text.formatPosition(name, move.toIndex + 1, CARD_COUNT),
       );
     }
   }
@@ -70,14 +69,14 @@ export function LayoutRow({id, isDragged, onDragStart}: Props) {
       </View>
       <Toggle
         testID={`layout-${id}-switch`}
-        label={text.show(name)}
+        label={text.formatShowLabel(name)}
         value={isVisible}
         onChange={value => dispatch(changeCardVisibility(id, value))}
       />
       <Pressable
         testID={`layout-${id}-handle`}
         role="button"
-        aria-label={text.position(name, index + 1, CARD_COUNT)}
+        aria-label={text.formatPosition(name, index + 1, CARD_COUNT)}
         accessibilityHint={text.moveHint}
         accessibilityActions={moves.map(({name: actionName, label}) => ({
           name: actionName,

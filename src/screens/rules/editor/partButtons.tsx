@@ -1,10 +1,9 @@
 import {Pressable} from 'react-native';
-import {BodyText, Icon, IconButton} from 'components';
+import {BodyText, Icon, IconButton, PartIcon} from 'components';
 import {createThemedStyles, useAppTheme} from 'contexts';
 import type {CardId} from 'domain/cardPrefs';
 import {strings} from 'strings';
 import {layout} from 'theme';
-import {PartIcon} from '../partIcon';
 
 type ButtonProps = {onPress(): void; testID: string};
 

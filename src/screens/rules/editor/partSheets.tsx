@@ -1,11 +1,10 @@
-import {BodyText, ListRow, Sheet} from 'components';
+import {BodyText, ListRow, PartIcon, Sheet} from 'components';
 import type {CardId} from 'domain/cardPrefs';
 import {OUTPUT_KEYS, type OutputKey} from 'domain/outputs';
 import {SENSOR_KEYS, type SensorKey} from 'domain/sensors';
 import {useAppSelector} from 'hooks';
 import {selectDevice} from 'store/connectionSlice';
 import {strings} from 'strings';
-import {PartIcon} from '../partIcon';
 import {selectLiveReadingText} from './liveReading';
 
 type Props<Id> = {

@@ -64,7 +64,7 @@ function NameField() {
         icon="tag-outline"
         placeholder={strings.ruleEditor.namePlaceholder}
         value={name}
-        suffix={strings.common.counter(
+        suffix={strings.common.formatCounter(
           [...name.trim()].length,
           MAX_RULE_NAME_LENGTH,
         )}

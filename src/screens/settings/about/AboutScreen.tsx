@@ -3,17 +3,18 @@ import LogoImage from 'assets/logo.svg';
 import {
   BodyText,
   CaptionText,
+  ColumnPair,
   ListGroup,
   ListRow,
   ScreenFrame,
   ScreenHeader,
   SectionLabel,
   TitleText,
+  WideScrollColumn,
 } from 'components';
 import {APP_VERSION} from 'config';
 import {useAppTheme} from 'contexts';
 import {strings} from 'strings';
-import {ColumnPair, WideScrollColumn} from '../wideLayout';
 import {LIBRARY_LICENSES} from './libraryLicenses';
 
 const text = strings.about;
@@ -60,7 +61,7 @@ export function AboutScreen() {
           <BodyText tone="mutedText" style={styles.tagline}>
             {text.tagline}
           </BodyText>
-          <CaptionText>{text.version(APP_VERSION)}</CaptionText>
+          <CaptionText>{text.formatVersion(APP_VERSION)}</CaptionText>
         </View>
         <ColumnPair first={<PrivacySection />} second={<LibrarySection />} />
       </WideScrollColumn>

@@ -1,11 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {pressWhenEnabled} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
 import {dropRouteReply, failRoute} from '../../../../test/helpers/routeFaults';
 import {
   captureSoilRaw,
   listWrites,
   openSettingsRow,
-  pressWhenEnabled,
   showSoilRaw,
   waitForTextContent,
 } from '../../../../test/helpers/settings';

@@ -1,16 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {AppButton, Banner, EmptyState} from 'components';
+import {
+  AppButton,
+  Banner,
+  ColumnPair,
+  EmptyState,
+  useTwoColumns,
+} from 'components';
 import {SENSORS} from 'domain/sensors';
 import {useAppSelector, useLivePolling} from 'hooks';
-import {useTwoColumns} from 'screens/guides/useTwoColumns';
 import {LeaveGuard} from 'screens/shared/leaveGuard';
 import {selectIsSensorOnKit} from 'store/connectionSlice';
 import {selectHasReadings, selectSoilRaw} from 'store/readingsSlice';
 import {strings} from 'strings';
 import {layout} from 'theme';
 import {KitScreen} from '../kitScreen';
-import {ColumnPair} from '../wideLayout';
 import {SaveCard} from './saveCard';
 import {SoilCard} from './soilCard';
 import {StepCard} from './stepCard';

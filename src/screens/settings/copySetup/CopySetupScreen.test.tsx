@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {submitAddress} from '../../../../test/helpers/app';
+import {pressWhenEnabled, submitAddress} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
 import {
   failAfterRuleCount,
@@ -10,7 +10,6 @@ import {createRule} from '../../../../test/helpers/rules';
 import {
   listWrites,
   openSettingsRow,
-  pressWhenEnabled,
   waitForTextContent,
 } from '../../../../test/helpers/settings';
 

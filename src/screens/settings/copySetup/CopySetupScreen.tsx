@@ -1,6 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {AppButton, EmptyState, ScreenFrame, ScreenHeader} from 'components';
+import {
+  AppButton,
+  EmptyState,
+  ScreenFrame,
+  ScreenHeader,
+  WideScrollColumn,
+} from 'components';
 import {isSetupEmpty, type KitSetup} from 'domain/setupCopy';
 import {useAppSelector} from 'hooks';
 import {ReconnectingBanner} from 'screens/shared/connectionStates';
@@ -10,7 +16,6 @@ import {selectKitIdentity} from 'store/kitIdentity';
 import {readKitSetup} from 'store/setupCopyThunks';
 import {strings} from 'strings';
 import {useKitRead} from '../useKitRead';
-import {WideScrollColumn} from '../wideLayout';
 import {AddressStep, type VisitedKit} from './addressStep';
 import {DestinationStep} from './destinationStep';
 import {SetupReadState} from './setupReadState';

@@ -1,9 +1,8 @@
-import {Card, ListGroup, ListRow, SectionLabel} from 'components';
+import {Card, ColumnPair, ListGroup, ListRow, SectionLabel} from 'components';
 import {useAppTheme} from 'contexts';
 import type {KitSetup} from 'domain/setupCopy';
 import {AddressForm} from 'screens/shared/addressForm/addressForm';
 import {strings} from 'strings';
-import {ColumnPair} from '../wideLayout';
 import {createSkippedStatus} from './itemStatus';
 import {KitPair} from './kitPair';
 import {SetupList} from './setupList';
@@ -58,6 +57,7 @@ export function AddressStep({source, visitedKits, onConnected}: Props) {
             <AddressForm
               initialText={getSubnetPrefix(source.address)}
               initialHint={strings.copySetup.nextAddressHint}
+              autoFocus={visitedKits.length > 0}
               onConnected={onConnected}
             />
           </Card>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppButton, CaptionText, Card, EmptyState} from 'components';
+import {AppButton, CaptionText, Card, ColumnPair, EmptyState} from 'components';
 import {
   countChanges,
   isSourceKit,
@@ -15,7 +15,6 @@ import {readKitSetup, startRules} from 'store/setupCopyThunks';
 import {strings} from 'strings';
 import {layout} from 'theme';
 import {useKitRead} from '../useKitRead';
-import {ColumnPair} from '../wideLayout';
 import type {VisitedKit} from './addressStep';
 import {listItemStatuses} from './itemStatus';
 import {KitPair} from './kitPair';

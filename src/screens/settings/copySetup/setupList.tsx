@@ -5,6 +5,7 @@ import {
   CardTitle,
   Icon,
   ListGroup,
+  PartIcon,
   type TextTone,
 } from 'components';
 import {useAppTheme} from 'contexts';
@@ -12,7 +13,6 @@ import type {CardId} from 'domain/cardPrefs';
 import type {IconName} from 'domain/cards';
 import {formatRuleSummary} from 'domain/ruleSentence';
 import type {KitSetup} from 'domain/setupCopy';
-import {PartIcon} from 'screens/rules/partIcon';
 import {strings} from 'strings';
 
 export type ItemStatus = {icon: IconName; tone: TextTone; text: string};

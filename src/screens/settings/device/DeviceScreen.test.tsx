@@ -1,9 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {pressWhenEnabled} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
-import {
-  openSettingsRow,
-  pressWhenEnabled,
-} from '../../../../test/helpers/settings';
+import {openSettingsRow} from '../../../../test/helpers/settings';
 
 test('shows the name, model, firmware, address and response time', async () => {
   const kit = await startKit({

@@ -1,6 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {AppButton, Card, ListGroup, ListRow, TitleText} from 'components';
+import {
+  AppButton,
+  Card,
+  ColumnPair,
+  ListGroup,
+  ListRow,
+  TitleText,
+} from 'components';
 import type {DeviceInfo} from 'domain/kitReplies';
 import {useAppDispatch, useAppSelector} from 'hooks';
 import {ConnectionStatus} from 'screens/shared/connectionStates';
@@ -16,7 +23,6 @@ import {toastRequested} from 'store/toastSlice';
 import {strings} from 'strings';
 import {BoardTile} from '../boardTile';
 import {KitScreen} from '../kitScreen';
-import {ColumnPair} from '../wideLayout';
 import {SensorList} from './sensorList';
 
 const IDENTIFY_BEEP_DURATION_MS = 600;
@@ -67,7 +73,7 @@ function ResponseTimeRow() {
       subtitle={
         responseTimeMs === null
           ? strings.readings.waiting
-          : strings.units.milliseconds(responseTimeMs)
+          : strings.units.formatMilliseconds(responseTimeMs)
       }
     />
   );

@@ -1,7 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {BodyText, CaptionText, Card, CardTitle} from 'components';
+import {BodyText, CaptionText, Card, CardTitle, PartIcon} from 'components';
 import {SENSOR_KEYS, type SensorKey} from 'domain/sensors';
-import {PartIcon} from 'screens/rules/partIcon';
 import {strings} from 'strings';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.2;

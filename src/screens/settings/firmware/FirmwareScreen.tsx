@@ -5,9 +5,11 @@ import {
   BodyText,
   CaptionText,
   Card,
+  ColumnPair,
   ScreenFrame,
   ScreenHeader,
   SectionLabel,
+  WideScrollColumn,
 } from 'components';
 import {compareFirmwareVersions} from 'domain/firmwareVersion';
 import {isHttpsUrl} from 'domain/httpsUrl';
@@ -17,7 +19,6 @@ import {selectDevice} from 'store/connectionSlice';
 import {selectFirmwareCheck} from 'store/preferencesSlice';
 import {strings} from 'strings';
 import {layout} from 'theme';
-import {ColumnPair, WideScrollColumn} from '../wideLayout';
 import {StatusCard} from './statusCard';
 import {useFirmwareCheck} from './useFirmwareCheck';
 import {VersionCard} from './versionCard';
@@ -71,7 +72,9 @@ function ReleaseDetails({check, hasFeed, isCurrent}: ReleaseDetailsProps) {
             icon="cloud-outline"
             accent="blue"
             version={check?.latestVersion}
-            detail={check ? text.lastChecked(check.checkedAt) : text.notChecked}
+            detail={
+              check ? text.formatLastCheck(check.checkedAt) : text.notChecked
+            }
           />
         )}
       </View>

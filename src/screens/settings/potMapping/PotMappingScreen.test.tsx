@@ -1,9 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressWhenEnabled} from '../../../../test/helpers/app';
 import {startKit} from '../../../../test/helpers/kit';
 import {failRoute} from '../../../../test/helpers/routeFaults';
 import {
   openSettingsRow,
-  pressWhenEnabled,
   waitForTextContent,
 } from '../../../../test/helpers/settings';
 

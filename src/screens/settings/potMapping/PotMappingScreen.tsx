@@ -1,5 +1,6 @@
 import {
   Banner,
+  ColumnPair,
   ListGroup,
   ListRow,
   LoadingState,
@@ -25,7 +26,6 @@ import {changePotMapping, refreshPotMapping} from 'store/potMappingThunks';
 import {strings} from 'strings';
 import {KitScreen} from '../kitScreen';
 import {useKitRead} from '../useKitRead';
-import {ColumnPair} from '../wideLayout';
 import {KnobCard} from './knobCard';
 
 const TARGET_MARKS: Record<PotTarget, {icon: IconName; accent?: AccentName}> = {

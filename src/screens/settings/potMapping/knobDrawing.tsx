@@ -1,6 +1,6 @@
 import Svg, {Circle, G, Line, Path} from 'react-native-svg';
+import {useTwoColumns} from 'components';
 import {useAppTheme} from 'contexts';
-import {useTwoColumns} from 'screens/guides/useTwoColumns';
 import {partColors} from 'theme';
 import {clamp} from 'tools';
 

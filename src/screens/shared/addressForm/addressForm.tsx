@@ -53,11 +53,17 @@ type Props = {
   initialText: string;
   /** Shown under the field while it holds `initialText`. */
   initialHint?: string;
+  autoFocus?: boolean;
   onConnected(): void;
 };
 
 /** The address field, its status line and the Connect button. */
-export function AddressForm({initialText, initialHint, onConnected}: Props) {
+export function AddressForm({
+  initialText,
+  initialHint,
+  autoFocus,
+  onConnected,
+}: Props) {
   const [editedText, setEditedText] = useState<string | null>(null);
   const [error, setError] = useState<AddressError | null>(null);
   const [publicAddress, setPublicAddress] = useState<KitAddress | null>(null);
@@ -93,6 +99,7 @@ export function AddressForm({initialText, initialHint, onConnected}: Props) {
         value={text}
         error={error ? strings.connect.addressErrors[error] : undefined}
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'url'}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -103,7 +110,9 @@ export function AddressForm({initialText, initialHint, onConnected}: Props) {
       {attempt?.status === 'failed' && <FailureNotice {...attempt} />}
       {attempt?.status !== 'failed' && !error && (
         <CaptionText testID="connect-status" numberOfLines={2}>
-          {attempt ? strings.connect.connectingTo(attempt.address.text) : hint}
+          {attempt
+            ? strings.connect.describeAttempt(attempt.address.text)
+            : hint}
         </CaptionText>
       )}
       <AppButton
@@ -116,7 +125,9 @@ export function AddressForm({initialText, initialHint, onConnected}: Props) {
       {publicAddress && (
         <ConfirmDialog
           title={strings.connect.publicAddress.title}
-          message={strings.connect.publicAddress.message(publicAddress.host)}
+          message={strings.connect.publicAddress.formatMessage(
+            publicAddress.host,
+          )}
           confirmTitle={strings.connect.publicAddress.confirm}
           isDestructive
           onCancel={() => setPublicAddress(null)}

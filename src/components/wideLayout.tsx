@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type ScrollViewProps} from 'react-native';
-import {ScrollColumn} from 'components';
-import {useTwoColumns} from 'screens/guides/useTwoColumns';
 import {layout} from 'theme';
+import {ScrollColumn} from './screenFrame';
+import {useTwoColumns} from './useTwoColumns';
 
 /** A `ScrollColumn` that is wide enough for a `ColumnPair`. */
 export function WideScrollColumn(props: ScrollViewProps) {

@@ -1,6 +1,6 @@
-import {Icon} from 'components';
 import {useAppTheme} from 'contexts';
 import {CARDS, type CardId} from 'domain/cardPrefs';
+import {Icon} from './icon';
 
 type Props = {id: CardId; size?: number; isMuted?: boolean};
 
