@@ -1,5 +1,11 @@
 require('@shopify/flash-list/jestSetup');
-require('react-native-reanimated').setUpTests();
+const reanimated = require('react-native-reanimated');
+
+reanimated.setUpTests();
+// The drag list passes dependency arrays, for which Reanimated warns once for each row.
+reanimated.configureReanimatedLogger({
+  level: reanimated.ReanimatedLogLevel.error,
+});
 
 jest.mock(
   'react-native-safe-area-context',

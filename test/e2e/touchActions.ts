@@ -36,6 +36,8 @@ export async function startSwipe(page, start, offset) {
 /** Swipes up from the center of `locator`, waits for the scroll, and returns how far the element moved up. */
 export async function measureSwipeScroll(page, locator) {
   await locator.hover();
+  // While it waits for a transition, hover() may scroll so far that no room is left to swipe.
+  await locator.evaluate(element => element.scrollIntoView({block: 'end'}));
   const {x, y, width, height} = await locator.boundingBox();
   const center = {x: x + width / 2, y: y + height / 2};
   const endSwipe = await startSwipe(page, center, {x: 0, y: -SWIPE_DISTANCE});
